@@ -1,0 +1,24 @@
+CREATE TABLE blocks (
+  blocker_id uuid REFERENCES users ON DELETE CASCADE,
+  blocked_id uuid REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (blocker_id, blocked_id),
+  CHECK (blocker_id <> blocked_id)
+);
+CREATE INDEX ON blocks (blocked_id);
+
+CREATE TABLE reports (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- Null when the word filter filed it.
+  reporter_id uuid REFERENCES users ON DELETE CASCADE,
+  target_type text NOT NULL CHECK (target_type IN ('review', 'request', 'message', 'user')),
+  target_id uuid NOT NULL,
+  author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  reason text NOT NULL,
+  -- A copy of what was reported, so that an edit destroys no evidence.
+  evidence jsonb NOT NULL,
+  status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'resolved')),
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX ON reports (reporter_id, author_id);
+CREATE INDEX ON reports (author_id);
