@@ -1,0 +1,57 @@
+import { join } from 'node:path';
+import autoload from '@fastify/autoload';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { identifyDiner } from './features/auth/sessions.js';
+import { guardAccess } from './http/access.js';
+import { requireDeclarations } from './http/declarations.js';
+import { answerErrors, sendError } from './http/errors.js';
+import { checkInput } from './http/input.js';
+import { speakLanguages } from './http/language.js';
+import { privateLogger } from './http/logger.js';
+import { limitRates } from './http/rateLimits.js';
+
+const BODY_LIMIT_BYTES = 256 * 1024;
+
+const systemClock = { now: () => new Date() };
+const silentNotifier = { notify() {} };
+
+export function buildServer({ settings, city, db, mailer, clock = systemClock, notifier = silentNotifier }) {
+  const app = Fastify({
+    logger: privateLogger(settings.LOG_LEVEL),
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    bodyLimit: BODY_LIMIT_BYTES,
+    frameworkErrors: sendError,
+  });
+
+  for (const [name, part] of Object.entries({ settings, city, db, mailer, clock, notifier })) app.decorate(name, part);
+  // Close hooks run last to first, so the features finish with the database before this one.
+  app.addHook('onClose', () => db.close());
+
+  app.decorateRequest('now', null);
+  app.addHook('onRequest', async (request) => {
+    request.now = clock.now();
+  });
+
+  app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  // Sessions are bearer tokens, never cookies, so another origin has nothing to borrow.
+  app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+
+  speakLanguages(app);
+  answerErrors(app);
+
+  app.register(async (api) => {
+    requireDeclarations(api);
+    guardAccess(api, identifyDiner);
+    checkInput(api);
+    limitRates(api);
+    api.register(autoload, {
+      dir: join(import.meta.dirname, 'features'),
+      matchFilter: /routes\.js$/i,
+      dirNameRoutePrefix: false,
+    });
+  });
+
+  return app;
+}

@@ -1,0 +1,5 @@
+/**
+ * Each is called as `index(tx, places)` with every batch of new or changed places, in the transaction that stores them.
+ * A place is `{ id, name, category, menuKeywords, area, lat, lng }`.
+ */
+export const INDEXERS = [];

@@ -1,0 +1,33 @@
+import { buildServer } from './app.js';
+import { openDatabase } from './db/database.js';
+import { migrate } from './db/migrate.js';
+import { prepareCatalogue } from './features/catalogue/prepare.js';
+import { readCity } from './features/city/city.js';
+import { createMailer } from './mailer.js';
+
+const STATEMENT_TIMEOUT_MS = 5000;
+
+/** Uses connections of its own, since migrating and seeding may outlast a request's time limit. */
+async function prepareDatabase(url, city) {
+  const db = openDatabase(url);
+  try {
+    await migrate(db);
+    await prepareCatalogue(db, city);
+  } finally {
+    await db.close();
+  }
+}
+
+/** Migrates, seeds an empty catalogue and listens. An entry point may hand in parts of its own. */
+export async function startServer({ settings, ...parts }) {
+  const city = await readCity(settings.CITY_FILE);
+  await prepareDatabase(settings.DATABASE_URL, city);
+
+  const db = openDatabase(settings.DATABASE_URL, {
+    max: settings.DATABASE_CONNECTIONS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+  });
+  const server = buildServer({ settings, city, db, mailer: createMailer(settings), ...parts });
+  await server.listen({ host: settings.HOST, port: settings.PORT });
+  return server;
+}
