@@ -55,7 +55,7 @@ export const KOREAN_DISHES = {
     ['toast, toastie', '토스트', 'sándwich caliente, tostado', [4, 1, 2]],
     ['hot dog, hotdog, corn dog', '핫도그', 'panchos, frankfurter, panchería', [4, 2, 2]],
     ['empanada', '엠파나다', 'empanada', [3, 2, 3]],
-    ['fries, french fries', '감자튀김', 'papas fritas', [2, 2, 1]],
+    ['fries, french fries', '감자튀김', 'papas fritas, papa frita', [2, 2, 1]],
     ['fried dough', '꽈배기', 'torta frita, tortas fritas', [4, 1, 1]],
   ],
 };

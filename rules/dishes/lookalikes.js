@@ -5,5 +5,5 @@ export const LOOKALIKES = [
   '너라면, 나라면, 이라면, 그대라면, 자연어, 시장어, 동대문어, 서대문어, 남대문어, 가게장, 일반점, 한양식, 영양식',
   '태양식, 밀양식, 광양식, 담양식, 함양식, 제일식, 한일식, 매일식, 대중식, 궁중식, 대한식, 한식구, 친구이, 약수산',
   '숯불, 타코마',
-  'peter pan, pan de azúcar, pan american, pan asian',
+  'peter pan, pan de azúcar, pan american, las tunas, pho co',
 ];

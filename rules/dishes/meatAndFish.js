@@ -1,6 +1,6 @@
 export const MEAT_AND_FISH = {
   grill: [
-    ['barbecue, barbeque', '바비큐, 바베큐', 'asado, parrillada, parrilla, asador', [3, 2, 3]],
+    ['barbecue, barbeque', '바비큐, 바베큐', 'asado, parrillada, parrilla, asador, barbacoa', [3, 2, 3]],
     ['steak, steakhouse, ribeye', '스테이크', 'bife, entrecot, churrasco', [2, 2, 4]],
     ['pork belly, samgyeopsal', '삼겹살, 삼겹, 오겹살', 'panceta', [2, 2, 3]],
     ['ribs, galbi', '갈비', 'costillas', [5, 2, 3]],
