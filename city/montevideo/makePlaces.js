@@ -1,0 +1,27 @@
+// Makes the bundled places: node city/montevideo/makePlaces.js FOLDER, with the folder that sourceFeatures.js names.
+import { writeFile } from 'node:fs/promises';
+import { BUNDLED_PLACES_FILE } from '@kinbite/server/features/catalogue/prepare.js';
+import { readCity } from '@kinbite/server/features/city/city.js';
+import { BUNDLED_CITY_FILE } from '@kinbite/server/settings.js';
+import { program } from 'commander';
+import { tableFromFeatures } from '../places/files/features.js';
+import { describeTally } from '../places/report.js';
+import { siftPlaces } from '../places/sift.js';
+import { OSM_SOURCE } from '../places/source.js';
+import { Tally } from '../places/Tally.js';
+import { sourceFeatures } from './sourceFeatures.js';
+
+const [folder] = program.argument('<folder>', 'real-world/osm-qa-montevideo of @mapbox/mvt-fixtures').parse().args;
+const city = await readCity(BUNDLED_CITY_FILE);
+const table = tableFromFeatures({ features: sourceFeatures(folder) });
+const tally = new Tally();
+
+const lines = [];
+for await (const { status, sourceId, ...place } of siftPlaces([table], tally, { city })) {
+  if (status === 'open') lines.push(JSON.stringify(place));
+}
+
+// One place to a line, so that a diff shows what a change to the lexicon did.
+const head = `"source": "${OSM_SOURCE}", "credit": ${JSON.stringify(city.credit)}`;
+await writeFile(BUNDLED_PLACES_FILE, `{${head}, "places": [\n${lines.sort().join(',\n')}\n]}\n`);
+console.log(describeTally(tally));

@@ -1,0 +1,47 @@
+import sql from 'sql-template-tag';
+import { changedPlaces } from './changes.js';
+import { addIncoming, openIncoming, recogniseIncoming, recordListings } from './incoming.js';
+import { storePlaces } from './store.js';
+
+const BATCH_SIZE = 2000;
+
+async function* inBatches(items) {
+  let batch = [];
+  for await (const item of items) {
+    if (batch.push(item) < BATCH_SIZE) continue;
+    yield batch;
+    batch = [];
+  }
+  yield batch;
+}
+
+function outcomeOf({ isNew, closed }) {
+  if (isNew) return 'added';
+  return closed ? 'closed' : 'updated';
+}
+
+/**
+ * Brings the catalogue up to date with a source's places, all or nothing, and counts what changed. A place's `status`
+ * is 'open' unless it says 'closed' or 'unreadable'; the last leaves a known place as it is. With `wholeList`, the
+ * source's other places close.
+ */
+export function importPlaces(db, places, { source, wholeList = false, onStored }) {
+  return db.transaction(async (tx) => {
+    await tx.run(sql`SELECT pg_advisory_xact_lock(hashtext('import places'))`);
+    await openIncoming(tx);
+    for await (const batch of inBatches(places)) await addIncoming(tx, batch);
+    await recogniseIncoming(tx);
+
+    const counts = { added: 0, updated: 0, closed: 0 };
+    for await (const batch of changedPlaces(tx, { source, wholeList })) {
+      await storePlaces(tx, batch);
+      for (const place of batch) counts[outcomeOf(place)] += 1;
+      onStored?.(counts.added + counts.updated + counts.closed);
+    }
+    await recordListings(tx, source);
+    return counts;
+  });
+}
+
+/** After a big import, lists and search are slow until PostgreSQL has surveyed the new rows. */
+export const refreshStatistics = (db) => db.run(sql`VACUUM (ANALYZE, SKIP_LOCKED, TRUNCATE false)`);
