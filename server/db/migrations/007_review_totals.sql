@@ -16,27 +16,57 @@ ALTER TABLE restaurants
   ADD moist float8 GENERATED ALWAYS AS (moist_sum::float8 / nullif(detailed_count, 0)) STORED,
   ADD better_with_company boolean GENERATED ALWAYS AS (together_count > alone_count) STORED;
 
-CREATE FUNCTION count_review(review reviews, sign integer) RETURNS void LANGUAGE plpgsql AS $$
+-- For a statement's trigger: a query for the visible rows that went, with sign -1, and that came, with sign 1.
+-- Triggers EXECUTE it, which plans each time, since a statement may hold one row or a million.
+CREATE FUNCTION visible_changes(operation text) RETURNS text LANGUAGE sql STABLE
+  RETURN concat_ws(' UNION ALL ',
+    CASE WHEN operation <> 'INSERT' THEN 'SELECT -1 AS sign, * FROM old_rows WHERE visible' END,
+    CASE WHEN operation <> 'DELETE' THEN 'SELECT 1 AS sign, * FROM new_rows WHERE visible' END);
+
+-- A trigger that sees a statement's rows can serve only one kind of statement, so each counter needs three.
+CREATE PROCEDURE count_changes(counted regclass, counter name) LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE restaurants SET
-    review_count = review_count + sign,
-    detailed_count = detailed_count + sign * (review.kind = 'detailed')::int,
-    revisit_count = revisit_count + sign * review.revisit::int,
-    alone_count = alone_count + sign * (review.company IS NOT DISTINCT FROM 'alone')::int,
-    together_count = together_count + sign * (review.company IS NOT DISTINCT FROM 'together')::int,
-    score_sum = score_sum + sign * review.taste_score,
-    sweet_salty_sum = sweet_salty_sum + sign * coalesce(review.sweet_salty, 0),
-    spicy_salty_sum = spicy_salty_sum + sign * coalesce(review.spicy_salty, 0),
-    moist_sum = moist_sum + sign * coalesce(review.moist, 0)
-  WHERE id = review.restaurant_id;
+  EXECUTE format('
+    CREATE TRIGGER %2$s_on_insert AFTER INSERT ON %1$s REFERENCING NEW TABLE new_rows EXECUTE FUNCTION %2$I();
+    CREATE TRIGGER %2$s_on_delete AFTER DELETE ON %1$s REFERENCING OLD TABLE old_rows EXECUTE FUNCTION %2$I();
+    CREATE TRIGGER %2$s_on_update AFTER UPDATE ON %1$s REFERENCING OLD TABLE old_rows NEW TABLE new_rows
+      EXECUTE FUNCTION %2$I()', counted, counter);
 END $$;
 
-CREATE FUNCTION keep_review_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+-- Places are locked in the order of their ids, so two statements that touch many cannot deadlock.
+CREATE FUNCTION keep_place_totals() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  IF OLD.visible THEN PERFORM count_review(OLD, -1); END IF;
-  IF NEW.visible THEN PERFORM count_review(NEW, 1); END IF;
+  EXECUTE format($sql$
+    WITH by_place AS (
+      SELECT restaurant_id AS id,
+             sum(sign) AS reviews,
+             sum(sign * (kind = 'detailed')::int) AS detailed,
+             sum(sign * revisit::int) AS revisits,
+             sum(sign * (company IS NOT DISTINCT FROM 'alone')::int) AS alone,
+             sum(sign * (company IS NOT DISTINCT FROM 'together')::int) AS together,
+             sum(sign * taste_score) AS score,
+             sum(sign * coalesce(sweet_salty, 0)) AS sweet_salty,
+             sum(sign * coalesce(spicy_salty, 0)) AS spicy_salty,
+             sum(sign * coalesce(moist, 0)) AS moist
+      FROM (%s) changes GROUP BY restaurant_id
+    ), change AS (
+      SELECT c.* FROM by_place c JOIN restaurants r USING (id)
+      WHERE (reviews, detailed, revisits, alone, together, score, c.sweet_salty, c.spicy_salty, c.moist)
+         <> (0, 0, 0, 0, 0, 0, 0, 0, 0)
+      ORDER BY id FOR NO KEY UPDATE OF r
+    )
+    UPDATE restaurants r SET
+      review_count = review_count + change.reviews,
+      detailed_count = detailed_count + change.detailed,
+      revisit_count = revisit_count + change.revisits,
+      alone_count = alone_count + change.alone,
+      together_count = together_count + change.together,
+      score_sum = score_sum + change.score,
+      sweet_salty_sum = sweet_salty_sum + change.sweet_salty,
+      spicy_salty_sum = spicy_salty_sum + change.spicy_salty,
+      moist_sum = moist_sum + change.moist
+    FROM change WHERE r.id = change.id
+  $sql$, visible_changes(TG_OP));
   RETURN NULL;
 END $$;
-CREATE TRIGGER keep_totals
-  AFTER INSERT OR DELETE OR UPDATE OF status, visible, revisit, taste_score, company, sweet_salty, spicy_salty, moist
-  ON reviews FOR EACH ROW EXECUTE FUNCTION keep_review_totals();
+CALL count_changes('reviews', 'keep_place_totals');
