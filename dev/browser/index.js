@@ -1,0 +1,3 @@
+// The browser's version of each part in src/device/index.js.
+export const secureStore = window.localStorage;
+export { default as Slider } from './Slider.js';

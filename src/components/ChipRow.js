@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { sizes, space } from '../theme.js';
+
+/** Chips that scroll sideways, out to the edges of the screen. */
+export default function ChipRow({ label, role = 'radiogroup', children }) {
+  return (
+    <ScrollView
+      horizontal
+      role={role}
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter },
+  chips: { gap: space.sm, paddingHorizontal: sizes.gutter },
+});

@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { sizes } from '../theme.js';
+
+/** The base of every control: large enough for a thumb, and visibly pressed. */
+export default function Touchable({ role = 'button', disabled, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: sizes.target, minHeight: sizes.target, justifyContent: 'center' },
+  dimmed: { opacity: 0.6 },
+});

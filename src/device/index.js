@@ -1,0 +1,3 @@
+// The parts that only a phone has. Code reaches them through `useParts()`.
+export { secureStore } from './secureStore.js';
+export { default as Slider } from './Slider.js';

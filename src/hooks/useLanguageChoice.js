@@ -1,0 +1,1 @@
+export { useLanguageChoice } from '../services/language.js';

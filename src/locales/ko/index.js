@@ -1,0 +1,13 @@
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as home } from './home.json';
+export { default as map } from './map.json';
+export { default as mates } from './mates.json';
+export { default as moderation } from './moderation.json';
+export { default as pedia } from './pedia.json';
+export { default as reviews } from './reviews.json';
+export { default as safety } from './safety.json';
+export { default as search } from './search.json';
+export { default as settings } from './settings.json';
+export { default as suggestions } from './suggestions.json';
+export { default as taste } from './taste.json';

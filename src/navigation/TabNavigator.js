@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { useSession } from '../hooks/useSession.js';
+import { screenLayout } from './screenLayout.js';
+import { TABS } from './screens.js';
+import TabBar from './TabBar.js';
+
+const Tabs = createBottomTabNavigator();
+
+export default function TabNavigator({ navigation }) {
+  const isNew = useSession((session) => session.isNew);
+
+  useEffect(() => {
+    if (isNew) navigation.navigate('Onboarding');
+  }, [isNew, navigation]);
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TABS.map(({ name, component, options }) => (
+        <Tabs.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
