@@ -28,8 +28,9 @@ export const lockDiner = (tx, id) =>
 /**
  * The handler of a signed-in diner's write: one transaction, safe to replay under an Idempotency-Key.
  * `change(tx, request)` returns the id of what it made or changed, and `answer(tx, id, request)` reads that back.
+ * Slow work goes in `prepare(request)`, which holds no connection. Its result is `change`'s third argument.
  */
-export function write({ change, answer = (tx, id) => ({ id }), status = 200, limit = WRITES }) {
+export function write({ prepare, change, answer = (tx, id) => ({ id }), status = 200, limit = WRITES }) {
   return async (request, reply) => {
     const { db, settings, spend } = request.server;
     const scope = idempotencyScope(request);
@@ -38,6 +39,7 @@ export function write({ change, answer = (tx, id) => ({ id }), status = 200, lim
       if (!scope || !(await earlierResult(db, scope))) throw refusal;
     });
 
+    const prepared = await prepare?.(request);
     const attempt = () =>
       db.transaction(async (tx) => {
         const standing = await lockDiner(tx, request.diner.id);
@@ -45,7 +47,7 @@ export function write({ change, answer = (tx, id) => ({ id }), status = 200, lim
 
         let id = scope && (await earlierResult(tx, scope));
         if (!id) {
-          id = await change(tx, request);
+          id = await change(tx, request, prepared);
           if (scope) await rememberResult(tx, scope, id, request.now);
         }
         return answer(tx, id, request);
