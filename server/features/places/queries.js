@@ -4,6 +4,9 @@ import sql from 'sql-template-tag';
 export const cardColumns = (viewer) => sql`
   r.id, r.name, r.category, r.address, r.area, r.lat, r.lng, NOT r.listed AS closed, r.better_with_company,
   r.sweet_salty, r.spicy_salty, r.moist, r.review_count, r.score_sum, r.revisit_count,
+  (SELECT photo_urls[1] FROM reviews
+   WHERE r.detailed_count > 0 AND restaurant_id = r.id AND visible AND photo_urls <> '{}'
+   ORDER BY like_count DESC, created_at DESC LIMIT 1) AS photo_url,
   EXISTS (SELECT FROM saved_places WHERE user_id = ${viewer.id} AND restaurant_id = r.id) AS saved`;
 
 /** The viewer's match % for `restaurants r`. */

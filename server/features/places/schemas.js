@@ -22,6 +22,7 @@ export const placeCardSchema = z.object({
   saved: z.boolean(),
   betterWithCompany: z.boolean(),
   closed: z.boolean(),
+  photoUrl: z.string().nullable(),
 });
 
 export const placeDetailSchema = placeCardSchema.extend({
