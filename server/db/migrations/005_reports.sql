@@ -9,12 +9,12 @@ CREATE INDEX ON blocks (blocked_id);
 
 CREATE TABLE reports (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  -- Null when the word filter filed it.
+  -- The word filter's reports have no reporter and no reason.
   reporter_id uuid REFERENCES users ON DELETE CASCADE,
   target_type text NOT NULL CHECK (target_type IN ('review', 'request', 'message', 'user')),
   target_id uuid NOT NULL,
   author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  reason text NOT NULL,
+  reason text,
   -- A copy of what was reported, so that an edit destroys no evidence.
   evidence jsonb NOT NULL,
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'resolved')),
@@ -22,3 +22,5 @@ CREATE TABLE reports (
 );
 CREATE INDEX ON reports (reporter_id, author_id);
 CREATE INDEX ON reports (author_id);
+CREATE INDEX ON reports (target_id);
+CREATE INDEX ON reports (created_at) WHERE status = 'open';
