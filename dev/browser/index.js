@@ -1,3 +1,4 @@
 // The browser's version of each part in src/device/index.js.
 export const secureStore = window.localStorage;
 export { default as Slider } from './Slider.js';
+export { share } from './share.js';

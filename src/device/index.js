@@ -1,3 +1,4 @@
 // The parts that only a phone has. Code reaches them through `useParts()`.
 export { secureStore } from './secureStore.js';
 export { default as Slider } from './Slider.js';
+export { share } from './share.js';
