@@ -17,8 +17,8 @@ const table = tableFromFeatures({ features: sourceFeatures(folder) });
 const tally = new Tally();
 
 const lines = [];
-for await (const { status, sourceId, ...place } of siftPlaces([table], tally, { city })) {
-  if (status === 'open') lines.push(JSON.stringify(place));
+for await (const { status, sourceId, keys, providerId, ...place } of siftPlaces([table], tally, { city })) {
+  if (status === 'open') lines.push(JSON.stringify({ providerId, ...place }));
 }
 
 // One place to a line, so that a diff shows what a change to the lexicon did.

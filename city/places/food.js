@@ -4,8 +4,16 @@ import { menuItems, menuKeywordsOf } from '@kinbite/rules/menu';
 
 const dishCategories = (text) => dishesIn(text).map((dish) => dish.category);
 
-const categoriesOfLabels = (labels) =>
-  labels.flatMap((label) => label.split(/[;,]/)).flatMap((label) => [...cuisinesIn(label), ...dishCategories(label)]);
+// A file has few labels, and repeats them in every row.
+const knownLabels = new Map();
+
+function categoriesOfLabel(label) {
+  if (!knownLabels.has(label)) {
+    const categories = label.split(/[;,]/).flatMap((part) => [...cuisinesIn(part), ...dishCategories(part)]);
+    knownLabels.set(label, categories);
+  }
+  return knownLabels.get(label);
+}
 
 /**
  * A stated cuisine counts most. The name comes before the trade, since a licence says 한식 for a barbecue house and
@@ -13,9 +21,9 @@ const categoriesOfLabels = (labels) =>
  */
 function categoryOf({ category, name, trade, sector }, items) {
   const [best = [], ...weaker] = [
-    categoriesOfLabels(category),
+    category.flatMap(categoriesOfLabel),
     name.flatMap((text) => [...dishCategories(text), ...cuisinesIn(text)]),
-    categoriesOfLabels([...trade, ...sector]),
+    [...trade, ...sector].flatMap(categoriesOfLabel),
     items.flatMap(dishCategories),
   ].filter((categories) => categories.length > 0);
   return best.find((candidate) => weaker.flat().includes(candidate)) ?? best[0] ?? OTHER_CATEGORY;

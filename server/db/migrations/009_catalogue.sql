@@ -3,7 +3,8 @@ ALTER TABLE restaurants ADD corrections jsonb NOT NULL DEFAULT '{}';
 
 -- How each source last listed a place, by which its next file is recognised even after a correction.
 CREATE TABLE listings (
-  provider_id text REFERENCES restaurants (provider_id) ON DELETE CASCADE,
+  -- No foreign key: an import writes these before the places, so as to hold the places' locks briefly.
+  provider_id text,
   source text,
   source_id text,
   name_key text NOT NULL,

@@ -25,6 +25,6 @@ export async function* changedPlaces(tx, { source, wholeList }) {
   for (;;) {
     const rows = await tx.rows(sql`FETCH 2000 FROM changes`);
     if (rows.length === 0) return;
-    yield rows.map(({ details, ...place }) => ({ ...place, ...details }));
+    yield rows.map(({ details, providerId, isNew }) => Object.assign(details, { providerId, isNew }));
   }
 }

@@ -3,7 +3,7 @@ import { changedPlaces } from './changes.js';
 import { addIncoming, openIncoming, recogniseIncoming, recordListings } from './incoming.js';
 import { storePlaces } from './store.js';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 250;
 
 async function* inBatches(items) {
   let batch = [];
@@ -13,6 +13,18 @@ async function* inBatches(items) {
     batch = [];
   }
   yield batch;
+}
+
+/** PostgreSQL takes in one batch while the next is being read. */
+async function receive(tx, places) {
+  let sending;
+  for await (const batch of inBatches(places)) {
+    await sending;
+    sending = addIncoming(tx, batch);
+    // A failure is heard at the next await, which is too late to keep Node from calling it unhandled.
+    sending.catch(() => {});
+  }
+  await sending;
 }
 
 function outcomeOf({ isNew, closed }) {
@@ -29,8 +41,9 @@ export function importPlaces(db, places, { source, wholeList = false, onStored }
   return db.transaction(async (tx) => {
     await tx.run(sql`SELECT pg_advisory_xact_lock(hashtext('import places'))`);
     await openIncoming(tx);
-    for await (const batch of inBatches(places)) await addIncoming(tx, batch);
+    await receive(tx, places);
     await recogniseIncoming(tx);
+    await recordListings(tx, source);
 
     const counts = { added: 0, updated: 0, closed: 0 };
     for await (const batch of changedPlaces(tx, { source, wholeList })) {
@@ -38,7 +51,6 @@ export function importPlaces(db, places, { source, wholeList = false, onStored }
       for (const place of batch) counts[outcomeOf(place)] += 1;
       onStored?.(counts.added + counts.updated + counts.closed);
     }
-    await recordListings(tx, source);
     return counts;
   });
 }

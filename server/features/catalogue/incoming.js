@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { addressKey, nameKey, sameSpot } from './identity.js';
+import { keysOf, sameSpot } from './identity.js';
 
 // An import's working table, `incoming`, holds its rows so that memory need not.
 
@@ -10,10 +10,11 @@ export const openIncoming = (tx) =>
       lat float8, lng float8, details jsonb, recognised boolean
     ) ON COMMIT DROP`);
 
-function toRow({ status = 'open', providerId, sourceId, ...place }) {
-  const { name, address, lat, lng } = place;
-  const details = status === 'open' ? { ...place, closed: false } : null;
-  return { status, providerId, sourceId, name: nameKey(name), address: addressKey(address), lat, lng, details };
+function toRow(place) {
+  const { status = 'open', providerId, sourceId, keys = keysOf(place) } = place;
+  const { name, category, menuKeywords, address, area, lat, lng } = place;
+  const details = status === 'open' ? { name, category, menuKeywords, address, area, lat, lng, closed: false } : null;
+  return { status, providerId, sourceId, name: keys.name, address: keys.address, lat, lng, details };
 }
 
 export const addIncoming = (tx, places) =>
