@@ -6,7 +6,7 @@ import { PbfReader } from 'pbf';
 // Tags that start with @ tell who edited a feature and when, which is not ours to pass on.
 const withoutEditHistory = (tags) => Object.fromEntries(Object.entries(tags).filter(([key]) => !key.startsWith('@')));
 
-const partsOf = ({ type, coordinates }) => (type.startsWith('Multi') ? coordinates : [coordinates]);
+export const partsOf = ({ type, coordinates }) => (type.startsWith('Multi') ? coordinates : [coordinates]);
 
 const joined = (geometry, other) => ({
   type: geometry.type.replace(/^(Multi)?/, 'Multi'),
