@@ -11,6 +11,7 @@ import { checkInput } from './http/input.js';
 import { speakLanguages } from './http/language.js';
 import { privateLogger } from './http/logger.js';
 import { limitRates } from './http/rateLimits.js';
+import { acceptSockets } from './http/sockets.js';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 
@@ -40,6 +41,7 @@ export function buildServer({ settings, city, db, mailer, clock = systemClock, n
 
   speakLanguages(app);
   answerErrors(app);
+  acceptSockets(app);
 
   app.register(async (api) => {
     requireDeclarations(api);
