@@ -16,7 +16,7 @@ CREATE TABLE reports (
   author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   reason text,
   -- A copy of what was reported, so that an edit destroys no evidence.
-  evidence jsonb NOT NULL,
+  evidence text NOT NULL,
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'resolved')),
   created_at timestamptz(3) NOT NULL
 );

@@ -1,0 +1,1 @@
+export const jpegDataUrl = (bytes) => `data:image/jpeg;base64,${bytes.toString('base64')}`;

@@ -1,0 +1,1 @@
+export const targetOf = (targetType, { id }) => ({ targetType, targetId: id });
