@@ -1,14 +1,28 @@
 import { axesSchema } from '@kinbite/rules/profile';
-import { detailedReviewSchema, quickReviewSchema, REVIEW_KINDS } from '@kinbite/rules/reviews';
+import {
+  companySchema,
+  detailedReviewSchema,
+  MAX_PHOTOS,
+  quickReviewSchema,
+  REVIEW_KINDS,
+} from '@kinbite/rules/reviews';
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../../http/schemas.js';
+import { photoUrlSchema } from '../photos/address.js';
+import { summarySchema } from '../places/schemas.js';
 
 const occasion = { restaurantId: idSchema, writtenAt: instantSchema.optional() };
+const fullReviewSchema = detailedReviewSchema.extend({ photoUrls: z.array(photoUrlSchema).max(MAX_PHOTOS).optional() });
+
+/** The fields that a quick review lacks. */
+export const DETAILS = Object.keys(fullReviewSchema.shape).filter((field) => !(field in quickReviewSchema.shape));
 
 export const newReviewSchema = z.discriminatedUnion('kind', [
   quickReviewSchema.extend({ ...occasion, kind: z.literal('quick') }),
-  detailedReviewSchema.extend({ ...occasion, kind: z.literal('detailed') }),
+  fullReviewSchema.extend({ ...occasion, kind: z.literal('detailed') }),
 ]);
+
+export const reviewChangesSchema = fullReviewSchema.partial();
 
 const reviewSchema = z.object({
   id: z.string(),
@@ -18,16 +32,29 @@ const reviewSchema = z.object({
   revisit: z.boolean(),
   tasteScore: z.int(),
   line: z.string(),
+  company: companySchema,
   axes: axesSchema.nullable(),
   body: z.string().nullable(),
+  photoUrls: z.array(z.string()),
+  likeCount: z.int(),
   writtenOn: z.string(),
 });
 
-// Other diners get the date alone: the time of day would tell them when to find its author there.
-export const publicReviewSchema = reviewSchema.extend({ similarity: z.int() });
+export const publicReviewSchema = reviewSchema.extend({
+  createdAt: z.iso.date(),
+  edited: z.boolean(),
+  similarity: z.int(),
+  liked: z.boolean(),
+});
 
 export const ownReviewSchema = reviewSchema.extend({
   status: z.enum(['visible', 'hidden']),
   createdAt: z.date(),
   editedAt: z.date().nullable(),
 });
+
+export const likesSchema = publicReviewSchema.pick({ id: true, likeCount: true, liked: true });
+
+const verdictSchema = summarySchema.extend({ scores: z.array(z.int()).describe('How many gave 1 to 5 stars') });
+
+export const comparisonSchema = z.object({ everyone: verdictSchema, likeYou: verdictSchema });
