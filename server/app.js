@@ -7,6 +7,7 @@ import { identifyDiner } from './features/auth/sessions.js';
 import { guardAccess } from './http/access.js';
 import { requireDeclarations } from './http/declarations.js';
 import { answerErrors, sendError } from './http/errors.js';
+import { limitFloods } from './http/floods.js';
 import { checkInput } from './http/input.js';
 import { speakLanguages } from './http/language.js';
 import { privateLogger } from './http/logger.js';
@@ -48,6 +49,7 @@ export function buildServer({ settings, city, db, mailer, clock = systemClock, n
     guardAccess(api, identifyDiner);
     checkInput(api);
     limitRates(api);
+    limitFloods(api);
     api.register(autoload, {
       dir: join(import.meta.dirname, 'features'),
       matchFilter: /routes\.js$/i,

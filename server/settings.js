@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { z } from 'zod';
+import { providersSetting } from './features/social/providerSettings.js';
 import { SetupError } from './setupError.js';
 
 export const BUNDLED_CITY_FILE = join(import.meta.dirname, 'data/city.json');
@@ -16,6 +17,7 @@ const settingsSchema = z.object({
   APP_URL: z.string().endsWith('/', 'must end with /').default('kinbite://'),
   CITY_FILE: z.string().default(BUNDLED_CITY_FILE),
   DATABASE_CONNECTIONS: z.coerce.number().int().min(2).default(10),
+  OIDC_PROVIDERS: providersSetting,
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
