@@ -21,6 +21,19 @@ export const colors = {
   deepCoral: '#c74a4d',
 };
 
+export const mapColors = {
+  land: '#edf3f4',
+  grounds: '#e6edf1',
+  building: '#dde5ea',
+  park: '#cbebd6',
+  sand: '#f7efd2',
+  water: '#a9dcef',
+  streetEdge: '#d3dee4',
+  avenue: '#fff8dc',
+  avenueEdge: '#e6d9a8',
+  veil: 'rgba(255, 255, 255, 0.8)',
+};
+
 export const gradients = {
   header: [colors.teal, colors.mint, colors.navy],
   welcome: [colors.mint, colors.navy],
