@@ -17,7 +17,8 @@ export async function* changedPlaces(tx, { source, wholeList }) {
       SELECT provider_id, details_of(r) || '{"closed": true}' FROM gone JOIN restaurants r USING (provider_id)
       WHERE r.in_city
     )
-    SELECT provider_id, details, r.id IS NULL AS is_new
+    SELECT provider_id, details, CASE
+      WHEN r.id IS NULL THEN 'added' WHEN (details -> 'closed')::boolean THEN 'closed' ELSE 'updated' END AS outcome
     FROM wanted LEFT JOIN restaurants r USING (provider_id)
     WHERE r.id IS NULL OR details || r.corrections <> details_of(r)
     ORDER BY r.review_count NULLS FIRST`);
@@ -25,6 +26,6 @@ export async function* changedPlaces(tx, { source, wholeList }) {
   for (;;) {
     const rows = await tx.rows(sql`FETCH 2000 FROM changes`);
     if (rows.length === 0) return;
-    yield rows.map(({ details, providerId, isNew }) => Object.assign(details, { providerId, isNew }));
+    yield rows.map(({ details, providerId, outcome }) => Object.assign(details, { providerId, outcome }));
   }
 }

@@ -27,11 +27,6 @@ async function receive(tx, places) {
   await sending;
 }
 
-function outcomeOf({ isNew, closed }) {
-  if (isNew) return 'added';
-  return closed ? 'closed' : 'updated';
-}
-
 /**
  * Brings the catalogue up to date with a source's places, all or nothing, and counts what changed. A place's `status`
  * is 'open' unless it says 'closed' or 'unreadable'; the last leaves a known place as it is. With `wholeList`, the
@@ -48,7 +43,7 @@ export function importPlaces(db, places, { source, wholeList = false, onStored }
     const counts = { added: 0, updated: 0, closed: 0 };
     for await (const batch of changedPlaces(tx, { source, wholeList })) {
       await storePlaces(tx, batch);
-      for (const place of batch) counts[outcomeOf(place)] += 1;
+      for (const { outcome } of batch) counts[outcome] += 1;
       onStored?.(counts.added + counts.updated + counts.closed);
     }
     return counts;
