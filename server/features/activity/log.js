@@ -1,8 +1,26 @@
 import { orNotFound } from '../../http/refusal.js';
 import { findPlace } from '../places/queries.js';
-import { insertEvent } from './queries.js';
+import { meaningOfSearch } from '../search/meaning.js';
+import { deleteSearches, deleteSearchesLike, insertEvent } from './queries.js';
 
-export async function logActivity(tx, { diner, body, now }) {
-  const { category } = orNotFound(await findPlace(tx, body.restaurantId));
-  return insertEvent(tx, { ...body, userId: diner.id, boostedCategory: category, at: now });
+/** Runs before the write's transaction, which a failing search index would abort. */
+export async function readInterest(request) {
+  const { body, server, log } = request;
+  request.interest =
+    body.type === 'search'
+      ? await meaningOfSearch(server.db, body.query, log)
+      : { category: orNotFound(await findPlace(server.db, body.restaurantId)).category };
+}
+
+export const logActivity = (tx, { diner, body, interest: { category, area }, now }) =>
+  insertEvent(tx, { ...body, userId: diner.id, boostedCategory: category, area, at: now });
+
+export async function forgetSearch(tx, { diner, params }) {
+  await deleteSearchesLike(tx, diner.id, params.id);
+  return params.id;
+}
+
+export async function forgetSearches(tx, { diner }) {
+  await deleteSearches(tx, diner.id);
+  return diner.id;
 }
