@@ -1,0 +1,3 @@
+import { usePagedQuery } from './usePagedQuery.js';
+
+export const useSavedPlaces = () => usePagedQuery('/me/saved', { persist: true });
