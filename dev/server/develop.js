@@ -1,10 +1,13 @@
+import { startJobs } from '@kinbite/server/jobs/start.js';
 import { startServer } from '@kinbite/server/start.js';
 import { claimDatabase } from './claimDatabase.js';
+import { startIdentityProvider } from './identityProvider.js';
 import { startInbox } from './inbox.js';
 import { serveInboxPage } from './inboxPage.js';
 import { startMetro } from './metro.js';
 import { portFromSetting } from './ports.js';
 import { readLocalSettings } from './settings.js';
+import { appointTestModerator } from './testLogins.js';
 
 /** Runs the API, the app and every stand-in until Ctrl-C. `populate(server)` may add data before the app opens. */
 export async function develop({ databaseUrl, populate }) {
@@ -20,9 +23,21 @@ export async function develop({ databaseUrl, populate }) {
 
   const inbox = await startInbox();
   await serveInboxPage(inbox, inboxPort);
-  const settings = readLocalSettings({ DATABASE_URL: databaseUrl, PORT: apiPort, SMTP_URL: inbox.url, ...reach });
+  const provider = await startIdentityProvider({
+    apiUrl: PUBLIC_URL || `http://localhost:${apiPort}`,
+    host: reach.HOST,
+  });
+  const settings = readLocalSettings({
+    DATABASE_URL: databaseUrl,
+    PORT: apiPort,
+    SMTP_URL: inbox.url,
+    OIDC_PROVIDERS: provider.setting,
+    ...reach,
+  });
   const server = await startServer({ settings });
   await populate?.(server);
+  await appointTestModerator(server);
+  await startJobs(server);
   const metro = await startMetro({ port: appPort, apiUrl: settings.PUBLIC_URL, forPhone: Boolean(PUBLIC_URL) });
   metro.on('exit', (code) => process.exit(code));
 
