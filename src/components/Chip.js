@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../theme.js';
 import Icon from './Icon.js';
 import Text from './Text.js';
@@ -6,11 +6,15 @@ import Touchable from './Touchable.js';
 
 const STATE_BY_ROLE = { radio: 'aria-checked', checkbox: 'aria-checked', tab: 'aria-selected' };
 
-/** One of a set by default. Give it the role `checkbox` when it toggles alone, `button` when it opens something. */
+/**
+ * One of a set by default. Give it the role `checkbox` when it toggles alone, `button` when it opens something.
+ * `mark` adds a dot, and tells a screen reader what it means.
+ */
 export default function Chip({
   label,
   icon,
   iconSize = 18,
+  mark,
   selected = false,
   role = 'radio',
   textVariant = 'label',
@@ -21,11 +25,18 @@ export default function Chip({
   const state = STATE_BY_ROLE[role] && { [STATE_BY_ROLE[role]]: selected };
 
   return (
-    <Touchable role={role} style={[styles.chip, selected && styles.selected, style]} {...state} {...props}>
+    <Touchable
+      role={role}
+      accessibilityHint={mark}
+      style={[styles.chip, selected && styles.selected, style]}
+      {...state}
+      {...props}
+    >
       {icon && <Icon name={icon} size={iconSize} color={color} />}
       <Text variant={textVariant} color={color} align="center">
         {label}
       </Text>
+      {mark && <View style={[styles.mark, { backgroundColor: color }]} />}
     </Touchable>
   );
 }
@@ -39,5 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.tint,
   },
+  mark: { position: 'absolute', top: space.sm, right: space.sm, width: 8, height: 8, borderRadius: 4 },
   selected: { backgroundColor: colors.mint },
 });

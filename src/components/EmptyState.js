@@ -4,8 +4,8 @@ import Button from './Button.js';
 import Icon from './Icon.js';
 import Text from './Text.js';
 
-/** `action` is the next step, as a Button's props. */
-export default function EmptyState({ icon = 'silverware-fork-knife', title, message, action }) {
+/** `action` is the next step, as a Button's props. Children are other steps. */
+export default function EmptyState({ icon = 'silverware-fork-knife', title, message, action, children }) {
   return (
     <View style={styles.state}>
       <View style={styles.disc}>
@@ -20,6 +20,7 @@ export default function EmptyState({ icon = 'silverware-fork-knife', title, mess
         </Text>
       )}
       {action && <Button style={styles.action} {...action} />}
+      {children}
     </View>
   );
 }

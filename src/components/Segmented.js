@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../theme.js';
 import Chip from './Chip.js';
 
-/** Tabs side by side, or with the role `radiogroup` a form's choice. Each option is `{ value, label, icon? }`. */
+/** Tabs side by side, or with the role `radiogroup` a form's choice. Each option is `{ value, label, icon?, mark? }`. */
 export default function Segmented({ options, value, onChange, label, role = 'tablist' }) {
   return (
     <View role={role} aria-label={label} style={styles.track}>
@@ -12,6 +12,7 @@ export default function Segmented({ options, value, onChange, label, role = 'tab
           role={role === 'tablist' ? 'tab' : 'radio'}
           label={option.label}
           icon={option.icon}
+          mark={option.mark}
           textVariant="strong"
           selected={option.value === value}
           onPress={() => onChange(option.value)}
