@@ -3,6 +3,7 @@ import { mayOpenAnother, statusAfter } from '@kinbite/rules/tableLifecycle';
 import { orNotFound, Refusal } from '../../http/refusal.js';
 import { announce } from '../notices/announce.js';
 import { findPlace } from '../places/queries.js';
+import { screenText } from '../reports/screenText.js';
 import { countOpenTables, findLiveApplications, insertTable, lockTable, setTableStatus } from './queries.js';
 
 const REFUSAL_WHEN = {
@@ -28,10 +29,11 @@ async function requireRoomToOpen(tx, { diner, now }) {
 export async function postTable(tx, { diner, body, now }) {
   const place = orNotFound(await findPlace(tx, body.restaurantId));
   if (!place.listed) throw new Refusal('mates:place_closed');
-  if (!isBookable(body.meetAt, now))
-    throw new Refusal('mates:bad_time', { fields: { meetAt: 'Not in the next year' } });
+  if (!isBookable(body.meetAt, now)) throw new Refusal('mates:bad_time');
   await requireRoomToOpen(tx, { diner, now });
-  return insertTable(tx, { ...body, hostId: diner.id, createdAt: now });
+  const id = await insertTable(tx, { ...body, hostId: diner.id, createdAt: now });
+  await screenText(tx, { targetType: 'request', targetId: id, authorId: diner.id, texts: [body.note], now });
+  return id;
 }
 
 export async function cancelTable(tx, table, { server }) {

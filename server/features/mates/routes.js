@@ -4,6 +4,7 @@ import { orNotFound } from '../../http/refusal.js';
 import { withId } from '../../http/schemas.js';
 import { write } from '../../http/write.js';
 import { apply, changeApplication } from './applications.js';
+import { calendarOf } from './calendar.js';
 import { changeTable, postTable } from './hosting.js';
 import { countNews } from './listQueries.js';
 import { listBoard, listOwnTables, readTable } from './lists.js';
@@ -47,6 +48,15 @@ export default async function mateRoutes(app) {
     config: { access: 'onboarded' },
     schema: { summary: 'One table', params: withId, response: { 200: schemas.tableDetailSchema } },
     handler: async (request) => orNotFound(await readTable(app.db, request.params.id, request)),
+  });
+
+  app.get('/mate-requests/:id/calendar', {
+    config: { access: 'onboarded' },
+    schema: { summary: 'A table as an iCalendar file', params: withId, response: { 200: z.string() } },
+    async handler(request, reply) {
+      const table = orNotFound(await readTable(app.db, request.params.id, request));
+      return reply.type('text/calendar; charset=utf-8').send(calendarOf(table, request));
+    },
   });
 
   app.post('/mate-requests', {

@@ -9,6 +9,9 @@ const togglesSchema = z.object(everyToggle(z.boolean()));
 const readToggles = async (db, userId) => ({ ...everyToggle(true), ...(await findToggles(db, userId)) });
 
 export default async function noticeRoutes(app) {
+  // A Notifier adds whatever routes its half on the phone needs to reach it.
+  await app.notifier.register?.(app);
+
   app.get('/me/notifications', {
     config: { access: 'signedIn' },
     schema: { summary: 'Which notices the diner gets', response: { 200: togglesSchema } },
