@@ -3,5 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The map's tiles and glyphs.
 config.resolver.assetExts.push('pmtiles', 'pbf');
+// The address is written into the bundle, so what was cached for another one must not be reused.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL;
 
 module.exports = config;

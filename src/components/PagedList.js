@@ -42,7 +42,7 @@ export default function PagedList({ query, items = query.items, renderItem, head
       getItemType={typeOf}
       numColumns={width >= sizes.twoColumnsFrom ? 2 : 1}
       overrideItemLayout={spanRow}
-      renderItem={(row) => <View style={styles.cell}>{renderItem(row)}</View>}
+      renderItem={(row) => <View style={[styles.cell, styles.level]}>{renderItem(row)}</View>}
       ListHeaderComponent={
         header || query.isRefetchError ? (
           <View style={styles.cell}>
@@ -76,6 +76,7 @@ const HALF_GAP = space.md / 2;
 const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.gutter - HALF_GAP, paddingTop: HALF_GAP },
   cell: { gap: space.md, padding: HALF_GAP },
+  level: { flexGrow: 1 },
   // Lets the last row scroll clear of a floating button.
   end: { paddingBottom: 80 },
 });

@@ -23,7 +23,7 @@ export default function PlaceCard({ place, distance, note, onPress, onToggleSave
       stripe={matchColor(place.match)}
       onPress={onPress ?? (() => navigation.navigate('Restaurant', { id: place.id }))}
       corner={onToggleSave && <SaveButton place={place} onToggle={onToggleSave} />}
-      style={style}
+      style={[styles.card, style]}
     >
       <PlaceHeading place={place} distance={distance} style={onToggleSave && styles.besideBookmark} />
       {Boolean(note) && (
@@ -44,6 +44,8 @@ export default function PlaceCard({ place, distance, note, onPress, onToggleSave
 }
 
 const styles = StyleSheet.create({
+  // As tall as its neighbour, in two columns.
+  card: { flexGrow: 1 },
   besideBookmark: { paddingRight: sizes.target - space.md },
   standing: { marginLeft: 'auto' },
 });

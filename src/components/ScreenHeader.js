@@ -14,7 +14,10 @@ export default function ScreenHeader({ title, subtitle, back, leading, actions, 
   const insets = useSafeAreaInsets();
 
   return (
-    <LinearGradient colors={gradients.header} style={[styles.gradient, { paddingTop: insets.top + space.md }]}>
+    <LinearGradient
+      colors={gradients.header}
+      style={[styles.gradient, { paddingTop: Math.max(insets.top, space.lg) + space.sm }]}
+    >
       <View style={styles.card}>
         <Row gap={10} style={styles.titleRow}>
           {back && (

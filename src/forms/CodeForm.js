@@ -1,6 +1,6 @@
 import { CODE_DIGITS, codeSchema, SIGN_IN_MINUTES } from '@kinbite/rules/signIn';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import Banner from '../components/Banner.js';
 import Button from '../components/Button.js';
@@ -24,8 +24,16 @@ export default function CodeForm({ email, onStartOver }) {
 
   return (
     <>
-      <Text color={colors.muted} align="center">
-        {t('auth:code.sent', { email, minutes: SIGN_IN_MINUTES })}
+      <View>
+        <Text color={colors.muted} align="center">
+          {t('auth:code.sent')}
+        </Text>
+        <Text variant="strong" align="center">
+          {email}
+        </Text>
+      </View>
+      <Text variant="detail" align="center">
+        {t('auth:code.next', { minutes: SIGN_IN_MINUTES })}
       </Text>
       <FormText
         autoFocus

@@ -23,15 +23,24 @@ export function openCache({ storage, userId }) {
     },
   });
 
-  const [close, restoring] = persistQueryClient({
+  let isOpen = true;
+  // Writes are throttled, and one that is still waiting must not bring back what signing out erased.
+  const setItem = async (key, value) => isOpen && storage.setItem(key, value);
+
+  const [unsubscribe, restoring] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'kinbite.cache' }),
+    persister: createAsyncStoragePersister({ storage: { ...storage, setItem }, key: 'kinbite.cache' }),
     // What another account stored is erased unread, and signing out counts as a change of account.
     buster: userId ?? '',
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: isKept },
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   });
+
+  function close() {
+    isOpen = false;
+    unsubscribe();
+  }
 
   // A cache that cannot be read is discarded, and the app starts without it.
   return { userId, queryClient, restored: restoring.catch(() => {}), close };

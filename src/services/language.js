@@ -5,6 +5,8 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/ko.js';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
+// i18next picks plurals with Intl.PluralRules, which Hermes lacks.
+import 'intl-pluralrules';
 import { initReactI18next } from 'react-i18next';
 import { AppState } from 'react-native';
 import { z } from 'zod';
