@@ -1,4 +1,4 @@
-import { CUISINES } from '@kinbite/rules/categories';
+import { CATEGORIES, CUISINES } from '@kinbite/rules/categories';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Chip from '../../components/Chip.js';
@@ -7,7 +7,8 @@ import { CATEGORY_ICONS } from '../../utils/icons.js';
 
 const LARGE_TEXT_SCALE = 1.2;
 
-export default function CategoryGrid({ label, value, onChange }) {
+/** Picks a diner's cuisines, or with `single` the one category of a place. */
+export default function CategoryGrid({ label, value, onChange, single }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
 
@@ -16,17 +17,17 @@ export default function CategoryGrid({ label, value, onChange }) {
   }
 
   return (
-    <View role="group" aria-label={label} style={styles.grid}>
-      {CUISINES.map((category) => (
+    <View role={single ? 'radiogroup' : 'group'} aria-label={label} style={styles.grid}>
+      {(single ? CATEGORIES : CUISINES).map((category) => (
         <Chip
           key={category}
-          role="checkbox"
+          role={single ? 'radio' : 'checkbox'}
           label={t(`categories:${category}`)}
           icon={CATEGORY_ICONS[category]}
           iconSize={26}
           textVariant="badge"
-          selected={value.includes(category)}
-          onPress={() => toggle(category)}
+          selected={single ? value === category : value.includes(category)}
+          onPress={() => (single ? onChange(category) : toggle(category))}
           style={[styles.tile, fontScale > LARGE_TEXT_SCALE && styles.wideTile]}
         />
       ))}
