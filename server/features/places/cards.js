@@ -12,13 +12,13 @@ export function summarise({ reviewCount, scoreSum, revisitCount }) {
 
 /** Takes a row of `cardColumns`. Other columns pass through, and the route's schema picks what is sent. */
 export function toPlaceCard(row, viewer) {
-  const { category, sweetSalty, spicySalty, moist } = row;
+  const { category, menuKeywords, sweetSalty, spicySalty, moist } = row;
   const tasteAvg = moist === null ? null : { sweetSalty, spicySalty, moist };
   return {
     ...row,
     tasteAvg,
     match: matchPercent({ taste: viewer.profile, tasteAvg, weight: viewer.weights[category] }),
-    reason: reasonFor({ category, tasteAvg }, viewer),
+    reason: reasonFor({ category, menuKeywords, tasteAvg }, viewer),
     summary: summarise(row),
   };
 }

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 /** What `toPlaceCard` needs of `restaurants r`. */
 export const cardColumns = (viewer) => sql`
   r.id, r.name, r.category, r.address, r.area, r.lat, r.lng, NOT r.listed AS closed, r.better_with_company,
-  r.sweet_salty, r.spicy_salty, r.moist, r.review_count, r.score_sum, r.revisit_count,
+  r.menu_keywords, r.sweet_salty, r.spicy_salty, r.moist, r.review_count, r.score_sum, r.revisit_count,
   (SELECT photo_urls[1] FROM reviews
    WHERE r.detailed_count > 0 AND restaurant_id = r.id AND visible AND photo_urls <> '{}'
    ORDER BY like_count DESC, created_at DESC LIMIT 1) AS photo_url,
@@ -24,7 +24,7 @@ export const findCardRows = (db, viewer, ids) =>
 
 export const findDetailRow = (db, viewer, id) =>
   db.row(sql`
-    SELECT ${cardColumns(viewer)}, r.provider_id, r.menu_keywords, r.last_synced, r.detailed_count
+    SELECT ${cardColumns(viewer)}, r.provider_id, r.last_synced, r.detailed_count
     FROM restaurants r WHERE r.id = ${id} AND r.in_city`);
 
 export const findPlace = (db, id) =>
