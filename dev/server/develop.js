@@ -5,6 +5,7 @@ import { startIdentityProvider } from './identityProvider.js';
 import { startInbox } from './inbox.js';
 import { serveInboxPage } from './inboxPage.js';
 import { startMetro } from './metro.js';
+import { createNotifier } from './notifier.js';
 import { portFromSetting } from './ports.js';
 import { readLocalSettings } from './settings.js';
 import { appointTestModerator } from './testLogins.js';
@@ -34,7 +35,7 @@ export async function develop({ databaseUrl, populate }) {
     OIDC_PROVIDERS: provider.setting,
     ...reach,
   });
-  const server = await startServer({ settings });
+  const server = await startServer({ settings, notifier: createNotifier() });
   await populate?.(server);
   await appointTestModerator(server);
   await startJobs(server);
