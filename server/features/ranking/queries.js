@@ -1,11 +1,18 @@
-import sql, { empty } from 'sql-template-tag';
-import { cardColumns, matchColumn } from '../places/queries.js';
+import sql from 'sql-template-tag';
+import { passes } from './filters.js';
 
-export const findBestMatches = (db, viewer, { category, cursor, limit }) =>
+export const findNames = (db, ids) =>
+  db.value(sql`SELECT json_object_agg(id, name) FROM restaurants WHERE id = ANY (${ids})`);
+
+/** The places that a diner most likely knows and has not reviewed. */
+export const findWellKnown = (db, viewer, filters, count) =>
   db.rows(sql`
-    SELECT ${cardColumns(viewer)} FROM restaurants r
-    WHERE r.listed
-      ${category ? sql`AND r.category = ${category}` : empty}
-      ${cursor ? sql`AND (${matchColumn(viewer)}, r.id) < (${cursor.match}, ${cursor.id})` : empty}
-    ORDER BY ${matchColumn(viewer)} DESC, r.id DESC
-    LIMIT ${limit + 1}`);
+    SELECT id, number FROM ranked_places r
+    WHERE listed AND ${passes(viewer, filters)}
+      AND id NOT IN (SELECT restaurant_id FROM reviews WHERE user_id = ${viewer.id})
+    ORDER BY review_count DESC, branch = 2 DESC, id LIMIT ${count}`);
+
+export const countTasteRaters = (db, restaurantId) =>
+  db.value(sql`
+    SELECT count(*)::int FROM (
+      SELECT DISTINCT user_id FROM reviews WHERE restaurant_id = ${restaurantId} AND kind = 'detailed' AND visible) raters`);

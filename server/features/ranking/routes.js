@@ -1,25 +1,64 @@
-import { categorySchema } from '@kinbite/rules/profile';
 import { z } from 'zod';
-import { pageOf, pageQuery, toPage } from '../../http/paging.js';
+import { withFallback } from '../../db/fallback.js';
+import { pageOf } from '../../http/paging.js';
 import { withId } from '../../http/schemas.js';
-import { toPlaceCard } from '../places/cards.js';
 import { placeCardSchema } from '../places/schemas.js';
 import { loadViewer } from '../places/viewer.js';
-import { findBestMatches } from './queries.js';
+import { explainMatch } from './explain.js';
+import { rankForYou } from './forYou.js';
+import { rankLikeYou } from './likeYou.js';
+import { findBestUnindexed } from './matchQueries.js';
+import { pageOfPlaces } from './paging.js';
+import { findWellKnown } from './queries.js';
+import { explanationSchema, forYouQuerySchema, listQuerySchema, nearbyQuerySchema } from './schemas.js';
+
+const config = { access: 'onboarded' };
+const cardsSchema = pageOf(placeCardSchema);
+const matchesSchema = cardsSchema.extend({ fallback: z.boolean() });
+
+const listMatches = (request) =>
+  withFallback(
+    request.log,
+    () => pageOfPlaces(request, rankForYou),
+    () => pageOfPlaces(request, findBestUnindexed),
+  );
 
 export default async function rankingRoutes(app) {
   app.get('/recommendations', {
-    config: { access: 'onboarded' },
+    config,
+    schema: { summary: 'For you: places by match %', querystring: forYouQuerySchema, response: { 200: matchesSchema } },
+    handler: listMatches,
+  });
+
+  app.get('/restaurants/nearby', {
+    config,
     schema: {
-      summary: 'For you: places by match %',
-      querystring: pageQuery(withId.extend({ match: z.int32() })).extend({ category: categorySchema.optional() }),
-      response: { 200: pageOf(placeCardSchema) },
+      summary: 'Places within a circle, by match %',
+      querystring: nearbyQuerySchema,
+      response: { 200: matchesSchema },
     },
-    async handler(request) {
-      const viewer = await loadViewer(app.db, request);
-      const rows = await findBestMatches(app.db, viewer, request.query);
-      const cards = rows.map((row) => toPlaceCard(row, viewer));
-      return toPage(cards, request.query.limit, ({ match, id }) => ({ match, id }));
+    handler: listMatches,
+  });
+
+  app.get('/recommendations/like-you', {
+    config,
+    schema: { summary: 'Diners like you loved', querystring: listQuerySchema, response: { 200: cardsSchema } },
+    handler: (request) => pageOfPlaces(request, rankLikeYou),
+  });
+
+  app.get('/recommendations/to-rate', {
+    config,
+    schema: {
+      summary: 'Well-known places that the diner has not reviewed',
+      querystring: listQuerySchema,
+      response: { 200: cardsSchema },
     },
+    handler: (request) => pageOfPlaces(request, findWellKnown),
+  });
+
+  app.get('/restaurants/:id/match', {
+    config,
+    schema: { summary: 'Why this match', params: withId, response: { 200: explanationSchema } },
+    handler: async (request) => explainMatch(app.db, await loadViewer(app.db, request), request.params.id),
   });
 }
