@@ -11,6 +11,7 @@ import { limitFloods } from './http/floods.js';
 import { checkInput } from './http/input.js';
 import { speakLanguages } from './http/language.js';
 import { privateLogger } from './http/logger.js';
+import { publishOpenApi } from './http/openapi.js';
 import { limitRates } from './http/rateLimits.js';
 import { acceptSockets } from './http/sockets.js';
 
@@ -50,6 +51,7 @@ export function buildServer({ settings, city, db, mailer, clock = systemClock, n
     checkInput(api);
     limitRates(api);
     limitFloods(api);
+    publishOpenApi(api);
     api.register(autoload, {
       dir: join(import.meta.dirname, 'features'),
       matchFilter: /routes\.js$/i,
