@@ -1,8 +1,8 @@
 import { invalidInput, orNotFound } from '../../http/refusal.js';
-import { attachPhotos } from '../photos/attach.js';
 import { relearn } from '../taste/relearn.js';
 import { deleteOwnReview, findReview, updateReview } from './queries.js';
 import { DETAILS } from './schemas.js';
+import { settleReview } from './settle.js';
 
 export async function findOwnReview(db, { diner, params }) {
   const review = await findReview(db, params.id);
@@ -15,9 +15,9 @@ export async function editReview(tx, request) {
   const detail = DETAILS.find((field) => field in changes);
   if (detail && review.kind === 'quick') throw invalidInput({ [detail]: 'Only a detailed review has this' });
 
-  if (changes.photoUrls) await attachPhotos(tx, { ...changes, reviewId: review.id, userId: diner.id });
-  await updateReview(tx, { ...review, ...changes, editedAt: now });
-  if (review.kind === 'quick') await relearn(tx, diner.id);
+  const edited = { ...review, ...changes, userId: diner.id, editedAt: now };
+  await updateReview(tx, edited);
+  await settleReview(tx, edited, now);
   return review.id;
 }
 

@@ -1,10 +1,9 @@
 import { cityDay } from '@kinbite/rules/cityTime';
 import dayjs from 'dayjs';
 import { orNotFound, Refusal } from '../../http/refusal.js';
-import { attachPhotos } from '../photos/attach.js';
 import { findPlace } from '../places/queries.js';
-import { relearn } from '../taste/relearn.js';
 import { insertReview, insertVisit } from './queries.js';
+import { settleReview } from './settle.js';
 
 const BACKDATING_DAYS = 7;
 
@@ -26,7 +25,6 @@ export async function postReview(tx, { diner, body, now, server }) {
     createdAt,
   });
   if (!id) throw new Refusal('reviews:already_reviewed_today');
-  if (body.photoUrls?.length) await attachPhotos(tx, { ...body, reviewId: id, userId: diner.id });
-  if (body.kind === 'quick') await relearn(tx, diner.id);
+  await settleReview(tx, { ...body, id, userId: diner.id }, now);
   return id;
 }
