@@ -1,29 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../theme.js';
 import Badge from './Badge.js';
 import Card from './Card.js';
-import Figures from './Figures.js';
+import ListRow from './ListRow.js';
 import Row from './Row.js';
 
-/** What a place serves and how its reviews add up, as far as either is known. */
-export default function PlaceFacts({ place: { menuKeywords = [], summary } }) {
+/** What a place serves, as far as that is known, and the way to put its details right. */
+export default function PlaceFacts({ place: { id, menuKeywords = [] } }) {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
 
   return (
     <>
-      {summary.count > 0 && (
-        <Card>
-          <Figures
-            figures={[
-              { value: summary.meanScore.toFixed(1), label: t('reviews:summary.meanScore') },
-              { value: `${summary.revisitPercent}%`, label: t('reviews:summary.wouldReturn') },
-              { value: summary.count, label: t('reviews:summary.reviews', { count: summary.count }) },
-            ]}
-          />
-        </Card>
-      )}
       {menuKeywords.length > 0 && (
-        <Card title={t('reviews:menu')}>
+        <Card title={t('reviews:place.menu')}>
           <Row wrap gap={6}>
             {menuKeywords.map((dish) => (
               <Badge key={dish} label={dish} color={colors.tint} />
@@ -31,6 +22,13 @@ export default function PlaceFacts({ place: { menuKeywords = [], summary } }) {
           </Row>
         </Card>
       )}
+      <Card>
+        <ListRow
+          icon="store-edit-outline"
+          label={t('reviews:place.correct')}
+          onPress={() => navigate('SuggestPlace', { restaurantId: id })}
+        />
+      </Card>
     </>
   );
 }

@@ -5,6 +5,7 @@ import Card from '../components/Card.js';
 import Segmented from '../components/Segmented.js';
 import StarInput from '../components/StarInput.js';
 import Text from '../components/Text.js';
+import CompanyInput from './components/CompanyInput.js';
 import FormField from './components/FormField.js';
 import FormText from './components/FormText.js';
 
@@ -45,6 +46,10 @@ export default function QuickReviewForm({ form }) {
           limit={LINE_LENGTH.max}
           returnKeyType="done"
         />
+      </Card>
+      <Card title={t('reviews:form.company')}>
+        <FormField form={form} name="company" as={CompanyInput} />
+        <Text variant="caption">{t('reviews:form.optional')}</Text>
       </Card>
     </>
   );

@@ -1,8 +1,10 @@
+import { useApiQuery } from './useApiQuery.js';
 import { usePagedQuery } from './usePagedQuery.js';
-import { useWrite } from './useWrite.js';
 
-export function useReviews(restaurantId, params) {
-  return usePagedQuery(`/restaurants/${restaurantId}/reviews`, { params });
-}
+export const reviewsPath = (restaurantId) => `/restaurants/${restaurantId}/reviews`;
 
-export const usePostReview = () => useWrite((data) => ({ url: '/reviews', data }), { quiet: true });
+export const useReviews = (restaurantId, params) => usePagedQuery(reviewsPath(restaurantId), { params, persist: true });
+
+export const useComparison = (restaurantId) => useApiQuery(`/restaurants/${restaurantId}/compare`, { persist: true });
+
+export const useOwnReview = (id) => useApiQuery(`/reviews/${id}`, { enabled: Boolean(id) });

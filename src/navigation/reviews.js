@@ -1,7 +1,10 @@
-import QuickReviewScreen from '../screens/QuickReviewScreen.js';
+import ComparePostsScreen from '../screens/ComparePostsScreen.js';
 import RestaurantScreen from '../screens/RestaurantScreen.js';
+import ReviewFormScreen from '../screens/ReviewFormScreen.js';
 
 export default [
   { name: 'Restaurant', path: 'restaurants/:id', component: RestaurantScreen },
-  { name: 'QuickReview', path: 'restaurants/:restaurantId/quick-review', component: QuickReviewScreen },
+  { name: 'ComparePosts', path: 'restaurants/:id/compare', component: ComparePostsScreen },
+  { name: 'QuickReview', path: 'restaurants/:restaurantId/quick-review', component: ReviewFormScreen },
+  { name: 'DetailedReview', path: 'restaurants/:restaurantId/detailed-review', component: ReviewFormScreen },
 ];

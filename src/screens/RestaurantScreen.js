@@ -1,26 +1,37 @@
+import { REVIEW_KINDS } from '@kinbite/rules/reviews';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Badge from '../components/Badge.js';
 import Button from '../components/Button.js';
 import MatchBadges from '../components/MatchBadges.js';
 import PagedList from '../components/PagedList.js';
+import PlaceActions from '../components/PlaceActions.js';
 import PlaceFacts from '../components/PlaceFacts.js';
 import QueryState from '../components/QueryState.js';
-import ReviewCard from '../components/ReviewCard.js';
+import CompareCard from '../components/reviews/CompareCard.js';
+import ReviewCard from '../components/reviews/ReviewCard.js';
+import ReviewSort from '../components/reviews/ReviewSort.js';
 import Row from '../components/Row.js';
 import Screen from '../components/Screen.js';
-import SectionTitle from '../components/SectionTitle.js';
-import { useCityDates } from '../hooks/useCityDates.js';
+import Segmented from '../components/Segmented.js';
 import { useOpenedPlace } from '../hooks/useOpenedPlace.js';
-import { useReviews } from '../hooks/useReviews.js';
-import { useUserId } from '../hooks/useSession.js';
+import { useReviewCardProps } from '../hooks/useReviewCardProps.js';
+import { useComparison, useReviews } from '../hooks/useReviews.js';
 import { joinFacts } from '../utils/format.js';
+
+// A tab starts short, or what lies under an endless list could never be reached.
+const FIRST_REVIEWS = 3;
 
 export default function RestaurantScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { id } = route.params;
+  const { id, tab } = route.params;
+  const kind = REVIEW_KINDS.includes(tab) ? tab : 'quick';
+  const [sort, setSort] = useState('similar');
+  const [unfoldedKind, unfold] = useState(null);
   const opened = useOpenedPlace(id);
-  const reviews = useReviews(id, { kind: 'quick' });
-  const userId = useUserId();
-  const { formatDay } = useCityDates();
+  const reviews = useReviews(id, { kind, sort });
+  const comparison = useComparison(id);
+  const cardProps = useReviewCardProps();
   const place = opened.data;
 
   if (!place) {
@@ -31,6 +42,12 @@ export default function RestaurantScreen({ navigation, route }) {
     );
   }
 
+  const isFolded = unfoldedKind !== kind && reviews.items.length > FIRST_REVIEWS;
+  const tabs = REVIEW_KINDS.map((value) => ({
+    value,
+    label: t(`reviews:${value}.tab`, { total: place.reviewCounts?.[value] ?? '' }),
+  }));
+
   return (
     <Screen
       title={place.name}
@@ -38,29 +55,44 @@ export default function RestaurantScreen({ navigation, route }) {
       header={
         <Row wrap gap={6}>
           <MatchBadges place={place} />
+          {place.betterWithCompany && <Badge label={t('reviews:company.together')} />}
         </Row>
       }
-      footer={
-        <Button
-          fill
-          icon="pencil-outline"
-          label={t('reviews:quick.write')}
-          onPress={() => navigation.navigate('QuickReview', { restaurantId: id })}
-        />
-      }
+      footer={<PlaceActions place={place} />}
     >
       <PagedList
         query={reviews}
+        {...(isFolded && { items: reviews.items.slice(0, FIRST_REVIEWS), onEndReached: null })}
         header={
           <>
-            <PlaceFacts place={place} />
-            <SectionTitle title={t('reviews:quick.list')} />
+            <Segmented
+              label={t('reviews:tabs')}
+              options={tabs}
+              value={kind}
+              onChange={(value) => navigation.setParams({ tab: value })}
+            />
+            {place.reviewCounts?.[kind] > 1 && <ReviewSort value={sort} onChange={setSort} />}
           </>
         }
-        renderItem={({ item }) => (
-          <ReviewCard review={item} day={formatDay(item.writtenOn)} isOwn={item.author.id === userId} />
-        )}
-        empty={{ icon: 'comment-text-outline', title: t('reviews:quick.none'), message: t('reviews:quick.beFirst') }}
+        renderItem={({ item }) => <ReviewCard {...cardProps(item)} />}
+        empty={{
+          icon: 'comment-text-outline',
+          title: t(`reviews:${kind}.none`),
+          message: t(`reviews:${kind}.beFirst`),
+        }}
+        footer={
+          <>
+            {isFolded && (
+              <Button variant="plain" icon="chevron-down" label={t('reviews:showAll')} onPress={() => unfold(kind)} />
+            )}
+            <CompareCard
+              query={comparison}
+              title={t('reviews:compare.title')}
+              onOpen={() => navigation.navigate('ComparePosts', { id })}
+            />
+            <PlaceFacts place={place} />
+          </>
+        }
       />
     </Screen>
   );
