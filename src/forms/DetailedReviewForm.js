@@ -1,6 +1,7 @@
 import { AXES } from '@kinbite/rules/match';
 import { BODY_LENGTH } from '@kinbite/rules/reviews';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Card from '../components/Card.js';
 import Text from '../components/Text.js';
 import AxisSlider from './components/AxisSlider.js';
@@ -32,6 +33,7 @@ export default function DetailedReviewForm({ form, progress }) {
           placeholder={t('reviews:form.bodyPlaceholder')}
           hint={t('reviews:form.bodyHint', BODY_LENGTH)}
           limit={BODY_LENGTH.max}
+          inputStyle={styles.body}
         />
       </Card>
       <Card title={t('reviews:photos.title')}>
@@ -40,3 +42,7 @@ export default function DetailedReviewForm({ form, progress }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { minHeight: 160 },
+});

@@ -12,15 +12,19 @@ import CompareCard from '../components/reviews/CompareCard.js';
 import ReviewCard from '../components/reviews/ReviewCard.js';
 import ReviewSort from '../components/reviews/ReviewSort.js';
 import Row from '../components/Row.js';
+import SaveButton from '../components/SaveButton.js';
 import Screen from '../components/Screen.js';
 import Segmented from '../components/Segmented.js';
+import WhyThisMatch from '../components/WhyThisMatch.js';
+import { useMatchExplanation } from '../hooks/useMatchExplanation.js';
 import { useOpenedPlace } from '../hooks/useOpenedPlace.js';
 import { useReviewCardProps } from '../hooks/useReviewCardProps.js';
 import { useComparison, useReviews } from '../hooks/useReviews.js';
+import { useToggleSave } from '../hooks/useToggleSave.js';
 import { joinFacts } from '../utils/format.js';
 
 // A tab starts short, or what lies under an endless list could never be reached.
-const FIRST_REVIEWS = 3;
+const FIRST_REVIEWS = 4;
 
 export default function RestaurantScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -29,9 +33,11 @@ export default function RestaurantScreen({ navigation, route }) {
   const [sort, setSort] = useState('similar');
   const [unfoldedKind, unfold] = useState(null);
   const opened = useOpenedPlace(id);
+  const explanation = useMatchExplanation(id);
   const reviews = useReviews(id, { kind, sort });
   const comparison = useComparison(id);
   const cardProps = useReviewCardProps();
+  const toggleSave = useToggleSave();
   const place = opened.data;
 
   if (!place) {
@@ -52,6 +58,7 @@ export default function RestaurantScreen({ navigation, route }) {
     <Screen
       title={place.name}
       subtitle={joinFacts(t(`categories:${place.category}`), place.address, place.area)}
+      actions={<SaveButton place={place} onToggle={toggleSave} />}
       header={
         <Row wrap gap={6}>
           <MatchBadges place={place} />
@@ -65,6 +72,7 @@ export default function RestaurantScreen({ navigation, route }) {
         {...(isFolded && { items: reviews.items.slice(0, FIRST_REVIEWS), onEndReached: null })}
         header={
           <>
+            <WhyThisMatch query={explanation} />
             <Segmented
               label={t('reviews:tabs')}
               options={tabs}

@@ -32,11 +32,11 @@ function Verdict({ title, color, count, meanScore, revisitPercent, scores }) {
         <Text variant="detail">{t('reviews:compare.noneAlike')}</Text>
       ) : (
         <>
-          <Row wrap accessible gap={0} style={styles.figure}>
+          <Row wrap accessible gap={6} style={styles.figure}>
             <Text variant="heading">{meanScore.toFixed(1)}</Text>
             <Text variant="caption">{t('reviews:summary.meanScore')}</Text>
           </Row>
-          <Row wrap accessible gap={0} style={styles.figure}>
+          <Row wrap accessible gap={6} style={styles.figure}>
             <Text variant="heading">{revisitPercent}%</Text>
             <Text variant="caption">{t('reviews:summary.wouldReturn')}</Text>
           </Row>
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   sides: { alignItems: 'stretch' },
   side: { flex: 1, gap: 2 },
   divider: { width: 1, backgroundColor: colors.line },
-  figure: { alignItems: 'baseline', columnGap: 6 },
+  figure: { alignItems: 'baseline' },
   chart: { gap: 2, marginTop: 'auto', paddingVertical: space.xs },
   score: { minWidth: space.sm },
   bar: { flex: 1, marginLeft: space.xs },

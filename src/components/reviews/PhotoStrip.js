@@ -8,7 +8,7 @@ import Row from '../Row.js';
 import Touchable from '../Touchable.js';
 import PhotoViewer from './PhotoViewer.js';
 
-export const THUMBNAIL = { width: 78, height: 78, alignItems: 'center', borderRadius: radius.control };
+export const THUMBNAIL = { width: 76, height: 76, alignItems: 'center', borderRadius: radius.control };
 
 /** Thumbnails that open the full-screen viewer. `overlay(photo, index)` lies over each, and the children follow. */
 export default function PhotoStrip({ photos, overlay, children }) {

@@ -42,7 +42,7 @@ export default function PhotoViewer({ photos, firstIndex, onClose }) {
           onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
         >
           {photos.map((photo, index) => (
-            <Photo key={index} whole photo={photo} alt={nameOf(index)} style={{ width, height }} />
+            <Photo key={index} whole photo={photo} label={nameOf(index)} style={{ width, height }} />
           ))}
         </ScrollView>
         <IconButton
