@@ -9,7 +9,7 @@ import FormText from './components/FormText.js';
 
 const schema = z.object({ query: querySchema });
 
-export default function SearchForm({ query = '', onSearch, onClear }) {
+export default function SearchForm({ query = '', autoFocus = !query, onSearch, onClear }) {
   const { t } = useTranslation();
   const form = useSchemaForm(schema, { values: { query }, onSubmit: (values) => onSearch(values.query) });
 
@@ -27,7 +27,7 @@ export default function SearchForm({ query = '', onSearch, onClear }) {
       label={t('search:field')}
       placeholder={t('search:field')}
       icon="magnify"
-      autoFocus={!query}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
