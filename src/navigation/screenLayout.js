@@ -1,6 +1,8 @@
 import { Suspense } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import Screen from '../components/Screen.js';
 import Skeleton from '../components/Skeleton.js';
+import CrashScreen from '../screens/CrashScreen.js';
 
 const loading = (
   <Screen scroll>
@@ -8,5 +10,9 @@ const loading = (
   </Screen>
 );
 
-/** Lets a screen's component be a `lazy` one. */
-export const screenLayout = ({ children }) => <Suspense fallback={loading}>{children}</Suspense>;
+/** Lets a screen's component be a `lazy` one, and keeps its crash from taking the other screens with it. */
+export const screenLayout = ({ children }) => (
+  <ErrorBoundary FallbackComponent={CrashScreen}>
+    <Suspense fallback={loading}>{children}</Suspense>
+  </ErrorBoundary>
+);
