@@ -9,7 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import boldFont from './assets/fonts/Pretendard-Bold.otf';
 import regularFont from './assets/fonts/Pretendard-Regular.otf';
 import Toast from './components/Toast.js';
-import { useAccountCache } from './hooks/useAccountCache.js';
+import { AccountDataContext, useOpenAccountData } from './hooks/useAccountData.js';
 import { ServicesContext } from './hooks/useServices.js';
 import RootNavigator from './navigation/RootNavigator.js';
 import { createApi } from './services/api.js';
@@ -56,15 +56,17 @@ export function createApp(chosenParts) {
   };
 }
 
-/** The screens, over the cache of whoever is signed in. */
+/** The screens, with the signed-in account's stored data. */
 function Account() {
-  const cache = useAccountCache();
-  if (!cache) return null;
+  const accountData = useOpenAccountData();
+  if (!accountData) return null;
 
   return (
-    <QueryClientProvider client={cache.queryClient}>
-      <RootNavigator signedIn={cache.userId !== null} onReady={SplashScreen.hide} />
-      <Toast />
-    </QueryClientProvider>
+    <AccountDataContext value={accountData}>
+      <QueryClientProvider client={accountData.queryClient}>
+        <RootNavigator signedIn={accountData.userId !== null} onReady={SplashScreen.hide} />
+        <Toast />
+      </QueryClientProvider>
+    </AccountDataContext>
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import QueryState from '../components/QueryState.js';
 import Screen from '../components/Screen.js';
 import FormSubmit from '../forms/components/FormSubmit.js';
-import LeaveGuard from '../forms/components/LeaveGuard.js';
 import DetailedReviewForm from '../forms/DetailedReviewForm.js';
 import QuickReviewForm from '../forms/QuickReviewForm.js';
 import { FORM_SCHEMAS, startingValues } from '../forms/reviewValues.js';
+import { useDraft } from '../hooks/useDraft.js';
 import { usePlace } from '../hooks/usePlace.js';
 import { useOwnReview } from '../hooks/useReviews.js';
 import { useSchemaForm } from '../hooks/useSchemaForm.js';
@@ -53,11 +53,13 @@ function Editor({ title, kind, place, review }) {
     defaultValues: startingValues(kind, review),
     async onSubmit(values) {
       await send({ place, kind, reviewId: review?.id, values });
+      discardDraft();
       showToast(review ? t('reviews:saved') : t('reviews:posted'));
       if (review) navigation.goBack();
       else navigation.popTo('Restaurant', { id: place.id, tab: kind });
     },
   });
+  const discardDraft = useDraft(form, `review/${kind}/${review?.id ?? place.id}`);
 
   return (
     <Screen
@@ -67,7 +69,6 @@ function Editor({ title, kind, place, review }) {
       footer={<FormSubmit form={form} label={review ? t('reviews:save') : t('reviews:post')} />}
     >
       <Form form={form} progress={progress} />
-      <LeaveGuard form={form} />
     </Screen>
   );
 }

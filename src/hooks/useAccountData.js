@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { openAccountData } from '../services/accountData.js';
+import { useUserId } from './useSession.js';
+
+export const AccountDataContext = createContext(null);
+
+export const useAccountData = () => useContext(AccountDataContext);
+
+/** Opens the signed-in account's stored data. It returns the previous account's until the next one is restored. */
+export function useOpenAccountData() {
+  const userId = useUserId();
+  const [accountData, setAccountData] = useState(null);
+
+  useEffect(() => {
+    const opened = openAccountData({ storage: AsyncStorage, userId });
+    let isCurrent = true;
+    opened.restored.then(() => isCurrent && setAccountData(opened));
+    return () => {
+      isCurrent = false;
+      opened.close();
+    };
+  }, [userId]);
+
+  return accountData;
+}

@@ -1,0 +1,23 @@
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+export const DRAFTS_PREFIX = 'kinbite.drafts.';
+
+/** One account's drafts. The state of `store` maps each draft's name to `{ values?, refusal? }`. */
+export function openDrafts({ storage, userId }) {
+  const store = createStore(
+    persist(() => ({}), {
+      name: `${DRAFTS_PREFIX}${userId}`,
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    }),
+  );
+
+  return {
+    store,
+    restored: store.persist.rehydrate(),
+    getDraft: (name) => store.getState()[name],
+    saveDraft: (name, draft) => store.setState({ [name]: draft }),
+    deleteDraft: (name) => store.setState(({ [name]: deleted, ...remaining }) => remaining, true),
+  };
+}
