@@ -6,6 +6,17 @@ const LABELLED = ['transportation_name', 'place', 'poi'];
 // Left out of wider views, where they would only be a blur. A class goes before its layer.
 const FIRST_ZOOM = { minor: 12, service: 14, track: 14, path: 14, transportation_name: 12, building: 14, poi: 14 };
 
+// Shorter labels collide less often.
+const ABBREVIATIONS = {
+  Avenida: 'Av.',
+  Bulevar: 'Bv.',
+  Camino: 'Cno.',
+  Doctor: 'Dr.',
+  General: 'Gral.',
+  Ingeniero: 'Ing.',
+};
+const abbreviateName = (name) => name?.replace(/\S+(?= )/g, (word) => ABBREVIATIONS[word] ?? word);
+
 function classify(tags, classes) {
   for (const [className, wanted] of Object.entries(classes)) {
     const key = Object.keys(wanted).find((each) => wanted[each].includes(tags[each]));
@@ -30,12 +41,14 @@ const featureIn = (layer, geometry, properties) => ({
   properties: { ...properties, firstZoom: FIRST_ZOOM[properties.class] ?? FIRST_ZOOM[layer] ?? 0 },
 });
 
-function layerOf(layer, features) {
+function createLayer(layer, features) {
   const { shape, classes } = LAYERS[layer];
   return features.flatMap(({ geometry, properties: tags }) => {
-    const kind = classify(tags, classes);
-    const drawn = kind && shaped(geometry, shape);
-    return drawn ? featureIn(layer, drawn, { ...kind, ...(LABELLED.includes(layer) && { name: tags.name }) }) : [];
+    const properties = classify(tags, classes);
+    const layerGeometry = properties && shaped(geometry, shape);
+    if (!layerGeometry) return [];
+    if (LABELLED.includes(layer)) properties.name = abbreviateName(tags.name);
+    return featureIn(layer, layerGeometry, properties);
   });
 }
 
@@ -52,7 +65,7 @@ function wholeStreets(blocks) {
 
 /** Sorts features with raw OpenStreetMap tags into the layers of the OpenMapTiles schema. */
 export function openMapTilesLayers(features) {
-  const layers = Object.fromEntries(Object.keys(LAYERS).map((layer) => [layer, layerOf(layer, features)]));
+  const layers = Object.fromEntries(Object.keys(LAYERS).map((layer) => [layer, createLayer(layer, features)]));
   const buildings = features.filter(({ geometry, properties }) => properties.building && shaped(geometry, 'Polygon'));
   return {
     ...layers,
