@@ -1,0 +1,15 @@
+.map-canvas {
+  position: absolute;
+  inset: 0;
+  overflow: hidden;
+}
+
+.map-canvas canvas {
+  position: absolute;
+  outline-offset: -2px;
+}
+
+.map-canvas .maplibregl-interactive canvas {
+  cursor: grab;
+  touch-action: none;
+}
