@@ -4,3 +4,4 @@ export { photoFiles } from './photoFiles.js';
 export const secureStore = window.localStorage;
 export { default as Slider } from './Slider.js';
 export { share } from './share.js';
+export { default as DatePicker } from './DatePicker.js';
