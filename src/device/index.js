@@ -1,4 +1,5 @@
 // The parts that only a phone has. Code reaches them through `useParts()`.
+export { loadMap } from './loadMap.js';
 export { openSettings } from './openSettings.js';
 export { photoFiles } from './photoFiles.js';
 export { secureStore } from './secureStore.js';
