@@ -1,58 +1,52 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import CategoryChips from '../components/CategoryChips.js';
+import LocationFilterButton from '../components/home/LocationFilterButton.js';
+import SearchBar from '../components/home/SearchBar.js';
 import Logo from '../components/Logo.js';
-import PagedList from '../components/PagedList.js';
-import PlaceCard from '../components/PlaceCard.js';
 import ProfilePrompt from '../components/ProfilePrompt.js';
 import QueryState from '../components/QueryState.js';
 import Screen from '../components/Screen.js';
-import SectionTitle from '../components/SectionTitle.js';
+import LocationFilterForm from '../forms/LocationFilterForm.js';
 import { useCity } from '../hooks/useCity.js';
 import { useMe } from '../hooks/useMe.js';
-import { useRecommendations } from '../hooks/useRecommendations.js';
-import { useParts } from '../utils/parts.js';
+import ForYouList from './home/ForYouList.js';
 
-export default function HomeScreen({ navigation, route }) {
+/** The filters are the route's params: `nearMe`, `area`, `category`, `company`, `notBeen` and `hideWouldNotReturn`. */
+export default function HomeScreen({ navigation, route: { params: filters = {} } }) {
   const { t } = useTranslation();
   const me = useMe();
-  const city = useCity();
+  const cityName = useCity().data?.name;
+  const [isLocationFormOpen, setLocationFormOpen] = useState(false);
   const profile = me.data?.profile;
+  const locationLabel = filters.nearMe
+    ? t('home:where.nearMe')
+    : (filters.area ?? cityName ?? t('home:where.wholeCity'));
 
   return (
-    <Screen scroll={!profile} title={t('common:appName')} subtitle={city.data?.name} leading={<Logo size={44} />}>
+    <Screen
+      scroll={!profile}
+      title={t('common:appName')}
+      leading={<Logo size={40} />}
+      actions={profile && <LocationFilterButton label={locationLabel} onPress={() => setLocationFormOpen(true)} />}
+      header={profile && <SearchBar onPress={() => navigation.navigate('Search')} />}
+    >
       {!me.data && <QueryState query={me} />}
       {me.data && !profile && <ProfilePrompt />}
       {profile && (
-        <ForYou
+        <ForYouList
+          cityName={cityName}
           favourites={profile.categories}
-          category={route.params?.category}
-          onCategory={(category) => navigation.setParams({ category })}
+          filters={filters}
+          onFilter={navigation.setParams}
+        />
+      )}
+      {isLocationFormOpen && (
+        <LocationFilterForm
+          value={filters}
+          onChange={navigation.setParams}
+          onClose={() => setLocationFormOpen(false)}
         />
       )}
     </Screen>
-  );
-}
-
-function ForYou({ favourites, category, onCategory }) {
-  const { t } = useTranslation();
-  const { AdSlot } = useParts();
-  const places = useRecommendations({ category });
-
-  return (
-    <PagedList
-      query={places}
-      items={places.rows}
-      header={
-        <>
-          <CategoryChips value={category} onChange={onCategory} favourites={favourites} />
-          <SectionTitle title={t('home:forYou')} />
-        </>
-      }
-      renderItem={({ item }) => (item.rowType === 'ad' ? <AdSlot placement="home" /> : <PlaceCard place={item} />)}
-      empty={{
-        title: t('home:empty.title'),
-        action: category && { label: t('home:empty.action'), onPress: () => onCategory(undefined) },
-      }}
-    />
   );
 }
