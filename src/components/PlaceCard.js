@@ -9,13 +9,17 @@ import Row from './Row.js';
 import SaveButton from './SaveButton.js';
 import Text from './Text.js';
 
+function formatReviewSummary({ tasteAvg, summary: { count, revisitPercent: percent } }, t) {
+  if (count === 0) return t('common:place.unrated');
+  // Quick reviews set revisitPercent but not tasteAvg.
+  return tasteAvg ? t('common:place.return', { percent }) : t('common:place.returnUnrated', { percent });
+}
+
 /** Opens the place unless given an `onPress`. `distance` is in metres; `onToggleSave(place)` adds the bookmark. */
 export default function PlaceCard({ place, distance, note, onPress, onToggleSave, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const standing = place.tasteAvg
-    ? t('common:place.return', { percent: place.summary.revisitPercent })
-    : t('common:place.unrated');
+  const reviewSummary = formatReviewSummary(place, t);
 
   return (
     <Card
@@ -33,9 +37,9 @@ export default function PlaceCard({ place, distance, note, onPress, onToggleSave
       )}
       <Row wrap gap={6}>
         <MatchBadges place={place} />
-        {standing !== place.reason && (
-          <Text variant="caption" style={styles.standing}>
-            {standing}
+        {reviewSummary !== place.reason && (
+          <Text variant="caption" style={styles.reviewSummary}>
+            {reviewSummary}
           </Text>
         )}
       </Row>
@@ -47,5 +51,5 @@ const styles = StyleSheet.create({
   // As tall as its neighbour, in two columns.
   card: { flexGrow: 1 },
   besideBookmark: { paddingRight: sizes.target - space.md },
-  standing: { marginLeft: 'auto' },
+  reviewSummary: { marginLeft: 'auto' },
 });
