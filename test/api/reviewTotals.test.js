@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { startKinbite } from '../support/kinbite.js';
-import { expectedOfPlace, expectedWeight, readRawReviews } from '../support/recomputation.js';
+import { computeExpectedWeight, expectedOfPlace, readRawReviews } from '../support/recomputation.js';
 import { hideReview } from '../support/reviews.js';
 
 const kinbite = await startKinbite();
@@ -83,7 +83,7 @@ async function assertExact({ reader, diners, places }) {
   for (const diner of diners) {
     const { categoryWeights } = (await diner.get('/me')).profile;
     for (const category of CATEGORIES)
-      assert.equal(categoryWeights[category], expectedWeight(reviews, diner, category));
+      assert.equal(categoryWeights[category], computeExpectedWeight(reviews, diner, category));
   }
 }
 

@@ -61,14 +61,20 @@ export function expectedOfPlace(rawReviews, placeId, readerTaste) {
   };
 }
 
-export function expectedWeight(rawReviews, diner, category) {
-  let hundredths = diner.profile.categories.includes(category) ? 70 : 30;
-  for (const review of rawReviews) {
-    const { userId, kind, status, tasteScore, revisit } = review;
-    if (userId !== diner.id || review.category !== category || kind !== 'quick' || status !== 'visible') continue;
+/** Returns the weight, from 0 to 1, that `quickReviews` give in order from `initialHundredths`. */
+export function replayQuickReviews(initialHundredths, quickReviews) {
+  let hundredths = initialHundredths;
+  for (const { tasteScore, revisit } of quickReviews) {
     if (tasteScore >= 4 || revisit) hundredths += 5;
     if (tasteScore <= 2) hundredths -= 5;
     hundredths = Math.min(100, Math.max(0, hundredths));
   }
   return hundredths / 100;
+}
+
+export function computeExpectedWeight(rawReviews, diner, category) {
+  const quickReviews = rawReviews
+    .filter((review) => review.userId === diner.id && review.category === category)
+    .filter(({ kind, status }) => kind === 'quick' && status === 'visible');
+  return replayQuickReviews(diner.profile.categories.includes(category) ? 70 : 30, quickReviews);
 }

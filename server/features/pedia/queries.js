@@ -1,11 +1,33 @@
 import sql, { empty } from 'sql-template-tag';
 
-export const findVisits = (db, userId, { cursor, limit }) =>
+const selectVisits = sql`
+  SELECT v.id, v.visited_at,
+         json_build_object('id', r.id, 'name', r.name, 'category', r.category, 'area', r.area, 'address', r.address)
+           AS restaurant
+  FROM visits v JOIN restaurants r ON r.id = v.restaurant_id`;
+
+/** Returns up to `limit + 1` visits, newest first, or all of them without a `limit`. */
+export const findVisits = (db, userId, { cursor, limit } = {}) =>
   db.rows(sql`
-    SELECT v.id, v.visited_at,
-           json_build_object('id', r.id, 'name', r.name, 'category', r.category, 'area', r.area) AS restaurant
-    FROM visits v JOIN restaurants r ON r.id = v.restaurant_id
+    ${selectVisits}
     WHERE v.user_id = ${userId}
       ${cursor ? sql`AND (v.visited_at, v.id) < (${cursor.visitedAt}, ${cursor.id})` : empty}
     ORDER BY v.visited_at DESC, v.id DESC
-    LIMIT ${limit + 1}`);
+    ${limit ? sql`LIMIT ${limit + 1}` : empty}`);
+
+export const findOwnVisit = (db, id, userId) =>
+  db.row(sql`${selectVisits} WHERE v.id = ${id} AND v.user_id = ${userId}`);
+
+export const updateOwnVisit = (tx, { id, userId, visitedAt }) =>
+  tx.value(sql`UPDATE visits SET visited_at = ${visitedAt} WHERE id = ${id} AND user_id = ${userId} RETURNING id`);
+
+export const deleteOwnVisit = (tx, id, userId) =>
+  tx.value(sql`DELETE FROM visits WHERE id = ${id} AND user_id = ${userId} RETURNING id`);
+
+/** Covers every column that the Pedia displays: each change to a review's content sets `edited_at`. */
+export const computePediaChecksum = (db, userId) =>
+  db.value(sql`
+    SELECT coalesce(sum(hashtextextended(
+      (v.id, v.visited_at, r.name, r.category, r.area, w.id, w.edited_at, w.status)::text, 0)), 0)::text
+    FROM visits v JOIN restaurants r ON r.id = v.restaurant_id LEFT JOIN reviews w ON w.visit_id = v.id
+    WHERE v.user_id = ${userId}`);

@@ -1,17 +1,26 @@
 import { invalidInput, orNotFound } from '../../http/refusal.js';
 import { relearn } from '../taste/relearn.js';
-import { deleteOwnReview, findReview, updateReview } from './queries.js';
+import { deleteOwnReview, findReview, findReviewsOfVisits, updateReview } from './queries.js';
 import { DETAILS } from './schemas.js';
 import { settleReview } from './settle.js';
 
+const requireOwnReview = (review, diner) => orNotFound(review?.author.id === diner.id && review);
+
 export async function findOwnReview(db, { diner, params }) {
-  const review = await findReview(db, params.id);
-  return orNotFound(review?.author.id === diner.id && review);
+  return requireOwnReview(await findReview(db, params.id), diner);
 }
 
 export async function editReview(tx, request) {
-  const { diner, body: changes, now } = request;
-  const review = await findOwnReview(tx, request);
+  return applyChanges(tx, await findOwnReview(tx, request), request);
+}
+
+/** `request.params.id` is the id of the review's visit. */
+export async function editVisitReview(tx, request) {
+  const [review] = await findReviewsOfVisits(tx, [request.params.id]);
+  return applyChanges(tx, requireOwnReview(review, request.diner), request);
+}
+
+async function applyChanges(tx, review, { diner, body: changes, now }) {
   const detail = DETAILS.find((field) => field in changes);
   if (detail && review.kind === 'quick') throw invalidInput({ [detail]: 'Only a detailed review has this' });
 

@@ -2,7 +2,7 @@ import { cityDay } from '@kinbite/rules/cityTime';
 import dayjs from 'dayjs';
 import { orNotFound, Refusal } from '../../http/refusal.js';
 import { findPlace } from '../places/queries.js';
-import { insertReview, insertVisit } from './queries.js';
+import { findUnreviewedVisitId, insertReview, insertVisit } from './queries.js';
 import { settleReview } from './settle.js';
 
 const BACKDATING_DAYS = 7;
@@ -16,10 +16,14 @@ function timeOfWriting(writtenAt, diner, now) {
 export async function postReview(tx, { diner, body, now, server }) {
   const place = orNotFound(await findPlace(tx, body.restaurantId));
   const createdAt = timeOfWriting(body.writtenAt, diner, now);
+  const visit = { id: body.visitId, userId: diner.id, restaurantId: place.id, visitedAt: createdAt };
+  const visitId = (await insertVisit(tx, visit)) ?? (await findUnreviewedVisitId(tx, visit));
+  if (!visitId) throw new Refusal('reviews:visit_not_reviewable');
+
   const id = await insertReview(tx, {
     ...body,
     userId: diner.id,
-    visitId: await insertVisit(tx, { userId: diner.id, restaurantId: place.id, visitedAt: createdAt }),
+    visitId,
     taughtCategory: body.kind === 'quick' ? place.category : null,
     writtenOn: cityDay(createdAt, server.city.timeZone),
     createdAt,

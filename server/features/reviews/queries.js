@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 
 /** A review as the API gives it, from `reviews v` and its author `u`. */
@@ -8,10 +9,18 @@ export const reviewColumns = sql`
   CASE v.kind WHEN 'detailed' THEN
     json_build_object('sweetSalty', v.sweet_salty, 'spicySalty', v.spicy_salty, 'moist', v.moist) END AS axes`;
 
-export const insertVisit = (tx, { userId, restaurantId, visitedAt }) =>
+/** Returns undefined if a visit with `id` exists. */
+export const insertVisit = (tx, { id = randomUUID(), userId, restaurantId, visitedAt }) =>
   tx.value(sql`
-    INSERT INTO visits (user_id, restaurant_id, visited_at) VALUES (${userId}, ${restaurantId}, ${visitedAt})
+    INSERT INTO visits (id, user_id, restaurant_id, visited_at) VALUES (${id}, ${userId}, ${restaurantId}, ${visitedAt})
+    ON CONFLICT (id) DO NOTHING
     RETURNING id`);
+
+export const findUnreviewedVisitId = (db, { id, userId, restaurantId }) =>
+  db.value(sql`
+    SELECT id FROM visits
+    WHERE id = ${id} AND user_id = ${userId} AND restaurant_id = ${restaurantId}
+      AND NOT EXISTS (SELECT FROM reviews WHERE visit_id = visits.id)`);
 
 /** Gives no id when the day's slot is taken. */
 export const insertReview = (tx, { line = '', axes, photoUrls = [], ...review }) =>

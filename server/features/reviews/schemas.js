@@ -11,7 +11,11 @@ import { idSchema, instantSchema } from '../../http/schemas.js';
 import { photoUrlSchema } from '../photos/address.js';
 import { summarySchema } from '../places/schemas.js';
 
-const occasion = { restaurantId: idSchema, writtenAt: instantSchema.optional() };
+const occasion = {
+  restaurantId: idSchema,
+  writtenAt: instantSchema.optional(),
+  visitId: idSchema.optional().describe('An own visit without a review, or a client-generated id for the new visit'),
+};
 const fullReviewSchema = detailedReviewSchema.extend({ photoUrls: z.array(photoUrlSchema).max(MAX_PHOTOS).optional() });
 
 /** The fields that a quick review lacks. */

@@ -22,3 +22,18 @@ export const findTeachingReviews = (tx, userId) =>
 
 export const setWeights = (tx, userId, weights) =>
   tx.run(sql`UPDATE taste_profiles SET weights = ${weights} WHERE user_id = ${userId}`);
+
+export const mergeChosenWeights = (tx, userId, chosenWeights, now) =>
+  tx.run(sql`
+    UPDATE taste_profiles SET chosen_weights = chosen_weights || ${chosenWeights}, updated_at = ${now}
+    WHERE user_id = ${userId}`);
+
+export const clearChosenWeights = (tx, userId, now) =>
+  tx.run(sql`
+    UPDATE taste_profiles SET chosen_weights = '{}', reset_at = ${now}, updated_at = ${now} WHERE user_id = ${userId}`);
+
+export const excludeReviewsFromLearning = (tx, userId, categories) =>
+  tx.run(sql`
+    UPDATE reviews SET taught_category = NULL WHERE user_id = ${userId} AND taught_category = ANY (${categories})`);
+
+export const deleteActivity = (tx, userId) => tx.run(sql`DELETE FROM activity_events WHERE user_id = ${userId}`);
