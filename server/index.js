@@ -6,11 +6,13 @@ import { startServer } from './start.js';
 
 try {
   const server = await startServer({ settings: readSettings(process.env) });
-  const jobs = await startJobs(server);
+  // The server already accepts requests, so the signal handlers must not wait for the job runner.
+  const jobsStarted = startJobs(server);
   closeWithGrace({ logger: server.log }, async ({ err }) => {
     if (err) server.log.error(err);
-    await Promise.all([server.close(), jobs.stop()]);
+    await Promise.all([server.close(), jobsStarted.then((jobs) => jobs.stop())]);
   });
+  await jobsStarted;
 } catch (error) {
   exitWithReason(error);
 }

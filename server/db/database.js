@@ -46,22 +46,28 @@ function queriesOn(connection) {
   };
 }
 
-async function inTransaction(pool, work) {
+/** Releasing a client with an error closes its connection, which also aborts the transaction. */
+async function rollBackAndRelease(client, error) {
+  // ROLLBACK on an unreachable database would wait for a second timeout.
+  if (error instanceof DatabaseUnavailable) client.release(error);
+  else await client.query('ROLLBACK').then(() => client.release(), client.release);
+}
+
+async function runTransaction(pool, callback) {
   const client = await pool.connect().catch(rethrowNamingOutage);
-  const control = (command) => client.query(command).catch(rethrowNamingOutage);
-  const followUps = [];
+  const runCommand = (command) => client.query(command).catch(rethrowNamingOutage);
+  const commitHooks = [];
   let result;
   try {
-    await control('BEGIN');
-    result = await work({ ...queriesOn(client), afterCommit: (followUp) => followUps.push(followUp) });
-    await control('COMMIT');
+    await runCommand('BEGIN');
+    result = await callback({ ...queriesOn(client), afterCommit: (hook) => commitHooks.push(hook) });
+    await runCommand('COMMIT');
     client.release();
   } catch (error) {
-    // Releasing with an error discards the connection.
-    await client.query('ROLLBACK').then(() => client.release(), client.release);
+    await rollBackAndRelease(client, error);
     throw error;
   }
-  for (const followUp of followUps) await followUp();
+  for (const hook of commitHooks) await hook();
   return result;
 }
 
@@ -80,5 +86,10 @@ export function openDatabase(url, poolOptions) {
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  return { ...queriesOn(pool), pool, transaction: (work) => inTransaction(pool, work), close: () => pool.end() };
+  return {
+    ...queriesOn(pool),
+    pool,
+    transaction: (callback) => runTransaction(pool, callback),
+    close: () => pool.end(),
+  };
 }
