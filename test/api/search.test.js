@@ -26,9 +26,9 @@ await kinbite.addPlaces([
 const diner = await kinbite.newDiner();
 
 const search = (q, params) => diner.get(searchPath({ q, ...params }));
-const namesIn = ({ items }) => items.map(({ name }) => name);
+const getNames = ({ items }) => items.map(({ name }) => name);
 
-/** By what each shows: the tab, the query, and the places that it finds, in order. */
+/** Each case is the tab, the query, and the expected place names in order. */
 const QUERIES = {
   'any case and accents': [
     ['name', 'cafe', 'Café Brasilero'],
@@ -50,6 +50,7 @@ const QUERIES = {
     ['name', '봉', '고봉민김밥'],
     ['name', '김밥', '김밥천국', '고봉민김밥'],
     ['area', '연남', '김밥천국'],
+    ['area', '중구', '을지 평양냉면', '고봉민김밥'],
   ],
   'Hangul initials': [
     ['name', 'ㄱㅂㅊ', '김밥천국'],
@@ -101,12 +102,18 @@ const QUERIES = {
 
 for (const [kind, queries] of Object.entries(QUERIES)) {
   test(`search finds ${kind}`, async () => {
-    for (const [tab, q, ...names] of queries) assert.deepEqual(namesIn(await search(q, { tab })), names, q);
+    for (const [tab, q, ...names] of queries) assert.deepEqual(getNames(await search(q, { tab })), names, q);
   });
 }
 
-test('search mends one typo, and says what it searched for', async () => {
-  const meant = {
+async function assertRewrites(expectedRewrites) {
+  for (const [query, correctedTo] of Object.entries(expectedRewrites)) {
+    assert.deepEqual(await search(query), { ...(await search(correctedTo)), correctedTo });
+  }
+}
+
+test('search corrects one typo, and returns the corrected query', async () => {
+  await assertRewrites({
     brasilera: 'brasilero',
     brasliero: 'brasilero',
     braslero: 'brasilero',
@@ -116,10 +123,11 @@ test('search mends one typo, and says what it searched for', async () => {
     positos: 'pocitos',
     냉먼: '냉면',
     스타박스: '스타벅스',
-  };
-  for (const [typed, correctedTo] of Object.entries(meant)) {
-    assert.deepEqual(await search(typed), { ...(await search(correctedTo)), correctedTo });
-  }
+  });
+});
+
+test('search removes stop words from a query that has no results', async () => {
+  await assertRewrites({ 'best helado in pocitos': 'helado pocitos', '합정역 맛집': '합정' });
 });
 
 test('search leaves alone what it finds as typed, and what is more than a typo away', async () => {
@@ -130,16 +138,17 @@ test('search leaves alone what it finds as typed, and what is more than a typo a
   }
 });
 
-test('search opens on the likeliest tab, tells which have results and what matched', async () => {
-  const summary = async (q) => {
+test('search returns the default tab, the tabs with results and the matched text', async () => {
+  const summarizeSearch = async (q) => {
     const { tab, tabs, items } = await search(q);
     return [tab, Object.keys(tabs).filter((key) => tabs[key]), items[0].matched];
   };
-  assert.deepEqual(await summary('grido'), ['name', ['name'], null]);
-  assert.deepEqual(await summary('김밥'), ['menu', ['name', 'menu'], '김밥']);
-  assert.deepEqual(await summary('ㄱㅂ'), ['menu', ['name', 'menu'], '김밥']);
-  assert.deepEqual(await summary('boiled pork'), ['menu', ['menu'], '수육']);
-  assert.deepEqual(await summary('합정'), ['area', ['area'], '마포구 합정동']);
+  assert.deepEqual(await summarizeSearch('grido'), ['name', ['name'], null]);
+  assert.deepEqual(await summarizeSearch('김밥'), ['menu', ['name', 'menu'], '김밥']);
+  assert.deepEqual(await summarizeSearch('ㄱㅂ'), ['menu', ['name', 'menu'], '김밥']);
+  assert.deepEqual(await summarizeSearch('boiled pork'), ['menu', ['menu'], '수육']);
+  assert.deepEqual(await summarizeSearch('마포'), ['area', ['area'], '마포구']);
+  assert.deepEqual(await summarizeSearch('합정'), ['area', ['area'], '마포구 합정동']);
 });
 
 test('an empty or overlong query is refused', async () => {
@@ -149,12 +158,12 @@ test('an empty or overlong query is refused', async () => {
 test('a plain query answers while the index fails, and says so', async () => {
   await withBrokenSearchIndex(kinbite, async () => {
     const found = await search('CAFE');
-    assert.deepEqual([found.fallback, namesIn(found)], [true, ['Café Brasilero']]);
-    assert.deepEqual(namesIn(await search('100%')), ['100% Natural']);
+    assert.deepEqual([found.fallback, getNames(found)], [true, ['Café Brasilero']]);
+    assert.deepEqual(getNames(await search('100%')), ['100% Natural']);
     assert.equal((await search('수육')).items[0].matched, '수육');
 
     const paged = await diner.all(searchPath({ q: 'cordon', tab: 'area', limit: 1 }));
-    assert.deepEqual(namesIn({ items: paged }).sort(), ['Gochu House', 'Grido', 'Phở Đức']);
+    assert.deepEqual(getNames({ items: paged }).sort(), ['Gochu House', 'Grido', 'Phở Đức']);
 
     await diner.post('/activity', { type: 'search', query: 'grido' });
   });

@@ -1,5 +1,5 @@
--- The search index, which features/search/indexer.js fills. `words` is folded text with a space at each end,
--- `initials` is the same in Hangul initials, and `keys` are hashes of their pieces.
+-- The search index, which features/search/indexer.js fills. `tokens` is folded text with a space at each end,
+-- `initials` is the same text in Hangul initials, and `ngram_keys` are the hashes of the n-grams of both.
 
 CREATE TABLE search_names (
   restaurant_id uuid PRIMARY KEY,
@@ -8,27 +8,27 @@ CREATE TABLE search_names (
   moist float8,
   listed boolean NOT NULL,
   category text NOT NULL,
-  words text COLLATE "C" NOT NULL,
+  tokens text COLLATE "C" NOT NULL,
   initials text COLLATE "C" NOT NULL,
-  keys integer[] NOT NULL
-) WITH (fillfactor = 90); -- The spare room lets a taste change without a write to the index.
-CREATE INDEX search_names_by_key ON search_names USING gin (keys);
+  ngram_keys integer[] NOT NULL
+) WITH (fillfactor = 90); -- Free space allows HOT updates of the taste columns, which skip the GIN index.
+CREATE INDEX search_names_by_ngram ON search_names USING gin (ngram_keys) WITH (gin_pending_list_limit = 32768);
 
--- What many places share: a dish, an area or a category, with a row for each way to write it.
+-- The term dictionary: each dish, category, area and district, with one row per spelling or synonym.
 CREATE TABLE search_terms (
-  kind text COLLATE "C" CHECK (kind IN ('dish', 'area', 'category')),
+  kind text COLLATE "C" CHECK (kind IN ('dish', 'category', 'area', 'district')),
   label text COLLATE "C",
-  words text COLLATE "C",
+  tokens text COLLATE "C",
   initials text COLLATE "C" NOT NULL,
-  is_other_name boolean NOT NULL,
+  is_synonym boolean NOT NULL,
   -- Every category in which a place has had this term.
   categories text[] NOT NULL,
-  keys integer[] NOT NULL,
-  PRIMARY KEY (kind, label, words)
+  ngram_keys integer[] NOT NULL,
+  PRIMARY KEY (kind, label, tokens)
 );
-CREATE INDEX ON search_terms USING gin (keys) WITH (fastupdate = off);
+CREATE INDEX ON search_terms USING gin (ngram_keys) WITH (fastupdate = off);
 
--- Which place has which term.
+-- One row per term of each place.
 CREATE TABLE search_postings (
   restaurant_id uuid NOT NULL,
   sweet_salty float8,
@@ -44,7 +44,7 @@ CREATE INDEX ON search_postings (restaurant_id);
 CREATE INDEX ON search_postings (label, kind, category, sweet_salty, spicy_salty, moist, restaurant_id)
   INCLUDE (area) WHERE listed;
 
--- Names and postings carry a copy of what ranks a place, so a search visits only the places that it shows.
+-- Names and postings denormalize the ranking columns, so a search reads `restaurants` only for the returned page.
 CREATE FUNCTION copy_place_to_search() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE search_names

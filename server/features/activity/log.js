@@ -1,26 +1,26 @@
 import { orNotFound } from '../../http/refusal.js';
 import { findPlace } from '../places/queries.js';
-import { meaningOfSearch } from '../search/meaning.js';
+import { classifySearch } from '../search/classify.js';
 import { deleteSearches, deleteSearchesLike, insertEvent } from './queries.js';
 
 /** Runs before the write's transaction, which a failing search index would abort. */
-export async function readInterest(request) {
+export async function classifyActivity(request) {
   const { body, server, log } = request;
-  request.interest =
+  request.classification =
     body.type === 'search'
-      ? await meaningOfSearch(server.db, body.query, log)
+      ? await classifySearch(server.db, body.query, log)
       : { category: orNotFound(await findPlace(server.db, body.restaurantId)).category };
 }
 
-export const logActivity = (tx, { diner, body, interest: { category, area }, now }) =>
+export const logActivity = (tx, { diner, body, classification: { category, area }, now }) =>
   insertEvent(tx, { ...body, userId: diner.id, boostedCategory: category, area, at: now });
 
-export async function forgetSearch(tx, { diner, params }) {
+export async function removeRecentSearch(tx, { diner, params }) {
   await deleteSearchesLike(tx, diner.id, params.id);
   return params.id;
 }
 
-export async function forgetSearches(tx, { diner }) {
+export async function clearRecentSearches(tx, { diner }) {
   await deleteSearches(tx, diner.id);
   return diner.id;
 }

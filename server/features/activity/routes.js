@@ -4,7 +4,7 @@ import { pageOf } from '../../http/paging.js';
 import { idSchema, withId } from '../../http/schemas.js';
 import { write } from '../../http/write.js';
 import { areaSchema } from '../search/schemas.js';
-import { forgetSearch, forgetSearches, logActivity, readInterest } from './log.js';
+import { classifyActivity, clearRecentSearches, logActivity, removeRecentSearch } from './log.js';
 import { findEvent, findLastSearchedArea, findRecentSearches } from './queries.js';
 
 const RECENT_SEARCHES = 10;
@@ -27,7 +27,7 @@ const searchesSchema = pageOf(eventSchema.pick({ id: true, query: true, at: true
 });
 
 export default async function activityRoutes(app) {
-  app.decorateRequest('interest', null);
+  app.decorateRequest('classification', null);
 
   app.post('/activity', {
     config: { access: 'signedIn' },
@@ -36,7 +36,7 @@ export default async function activityRoutes(app) {
       body: newEventSchema,
       response: { 201: eventSchema },
     },
-    preHandler: readInterest,
+    preHandler: classifyActivity,
     handler: write({ status: 201, change: logActivity, answer: findEvent }),
   });
 
@@ -55,13 +55,13 @@ export default async function activityRoutes(app) {
 
   app.delete('/me/searches/:id', {
     config: { access: 'signedIn' },
-    schema: { summary: 'Forget a recent search, and its boost', params: withId, response: { 200: withId } },
-    handler: write({ change: forgetSearch }),
+    schema: { summary: 'Delete a recent search, and its boost', params: withId, response: { 200: withId } },
+    handler: write({ change: removeRecentSearch }),
   });
 
   app.delete('/me/searches', {
     config: { access: 'signedIn' },
-    schema: { summary: 'Forget all searches, and their boosts', response: { 200: z.object({}) } },
-    handler: write({ change: forgetSearches }),
+    schema: { summary: 'Delete all searches, and their boosts', response: { 200: z.object({}) } },
+    handler: write({ change: clearRecentSearches }),
   });
 }

@@ -1,23 +1,27 @@
 import sql from 'sql-template-tag';
 import { cardColumns } from '../places/queries.js';
-import { WHOLE } from './closeness.js';
+import { EXACT } from './textRank.js';
 
-// A hit is `{ id, closeness, match, matched }`, and the first three give its place in the results.
+// A hit is a row `(id, text_rank, match, matched)`. The first three columns are its sort key.
 
-export const NO_ID = '00000000-0000-0000-0000-000000000000';
-export const BEFORE_FIRST_HIT = { closeness: WHOLE, match: 100, id: NO_ID };
+export const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+export const FIRST_PAGE_CURSOR = { textRank: EXACT, match: 100, id: NIL_UUID };
 
-export const hitOrder = sql`closeness, match DESC, id`;
+export const HIT_ORDER = sql`text_rank, match DESC, id`;
 
-export const comesAfter = ({ closeness, match, id }) => sql`(closeness, -match, id) > (${closeness}, ${-match}, ${id})`;
+export const buildCursorFilter = ({ textRank, match, id }) =>
+  sql`(text_rank, -match, id) > (${textRank}, ${-match}, ${id})`;
 
-/** Runs a query for hits, and gives each the columns of its card. */
-export const findCardsOfHits = (db, viewer, hits) =>
+/** Runs `hitQuery`, and adds the card columns to each hit. */
+export const findHitCards = (db, viewer, hitQuery) =>
   db.rows(sql`
-    SELECT ${cardColumns(viewer)}, closeness, match, matched
-    FROM (${hits}) hit, LATERAL (SELECT * FROM restaurants WHERE id = hit.id LIMIT 1) r
-    ORDER BY ${hitOrder}`);
+    SELECT ${cardColumns(viewer)}, text_rank, match, matched
+    FROM (${hitQuery}) hit, LATERAL (SELECT * FROM restaurants WHERE id = hit.id LIMIT 1) r
+    ORDER BY ${HIT_ORDER}`);
 
-/** A table `round` of the given objects. With `ORDER BY round.ordinality LIMIT n`, no round starts after n rows. */
-export const inTurn = (rounds, columns) =>
-  sql`ROWS FROM (json_to_recordset(${JSON.stringify(rounds)}) AS (${columns})) WITH ORDINALITY AS round`;
+/**
+ * SQL for a table `pass` with one row per object of `passes`. Joined laterally under `ORDER BY pass.ordinality LIMIT n`,
+ * it is evaluated lazily: PostgreSQL starts no further pass once it has n rows.
+ */
+export const buildPassTable = (passes, columns) =>
+  sql`ROWS FROM (json_to_recordset(${JSON.stringify(passes)}) AS (${columns})) WITH ORDINALITY AS pass`;

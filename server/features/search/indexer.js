@@ -1,86 +1,93 @@
 import { OTHER_CATEGORY } from '@kinbite/rules/categories';
 import { CATEGORY_NAMES } from '@kinbite/rules/categoryNames';
 import { dishesIn } from '@kinbite/rules/dishes';
+import { initialsOf } from '@kinbite/rules/hangul';
 import sql from 'sql-template-tag';
-import { indexKeys } from './keys.js';
-import { spellingsOf } from './phrase.js';
+import { getIndexKeys } from './ngrams.js';
+import { createPhrase, tokenize } from './phrase.js';
 
-function searchable(text) {
-  const spellings = spellingsOf(text);
-  const [words, initials] = spellings.map((spelling) => ` ${spelling.words.join(' ')} `);
-  return { words, initials, keys: `{${indexKeys(spellings)}}` };
+// A Korean area starts with its district (마포구 연남동). One district term is faster to search than dozens of area terms.
+const DISTRICT_PATTERNS = ['%구', '%군'];
+// A smaller batch is a single place or the last batch of an import.
+const MIN_BULK_BATCH_SIZE = 2000;
+
+function buildIndexColumns(text) {
+  const tokens = tokenize(text);
+  const initials = tokens.map(initialsOf);
+  const keys = getIndexKeys([createPhrase(tokens), createPhrase(initials)]);
+  return { tokens: ` ${tokens.join(' ')} `, initials: ` ${initials.join(' ')} `, ngram_keys: `{${keys}}` };
 }
 
-function postingsOf({ id, category, menuKeywords, area }) {
-  const terms = [...new Set(menuKeywords)].map((label) => ({ kind: 'dish', label }));
-  if (area) terms.push({ kind: 'area', label: area });
-  if (category !== OTHER_CATEGORY) terms.push({ kind: 'category', label: category });
-  return terms.map((term) => ({ ...term, id, category }));
+function listSynonyms({ kind, label }) {
+  if (kind === 'dish') return dishesIn(label).flatMap((dish) => Object.values(dish.names).flat());
+  if (kind === 'category') return Object.values(CATEGORY_NAMES).map((names) => names[label]);
+  return [];
 }
 
-const OTHER_NAMES = {
-  dish: (label) => dishesIn(label).flatMap((dish) => Object.values(dish.names).flat()),
-  category: (key) => Object.values(CATEGORY_NAMES).map((names) => names[key]),
-  area: () => [],
-};
+const addPlural = (name) => (/[a-rt-z]$/.test(name) ? [name, `${name}s`] : [name]);
 
-const withPlural = (name) => (/[a-rt-z]$/.test(name) ? [name, `${name}s`] : [name]);
-
-function waysToWrite({ kind, label }) {
-  const others = OTHER_NAMES[kind](label).flatMap(withPlural);
-  const ways = others.map((name) => ({ ...searchable(name), isOtherName: true }));
-  if (kind !== 'category') ways.push({ ...searchable(label), isOtherName: false });
-  return [...new Map(ways.map((way) => [way.words, way])).values()];
+/** One row per distinct spelling of `term`. A category's label is an internal key, so only its synonyms get rows. */
+function buildTermRows(term) {
+  const synonyms = listSynonyms(term).flatMap(addPlural);
+  const rows = synonyms.map((synonym) => ({ ...term, ...buildIndexColumns(synonym), is_synonym: true }));
+  if (term.kind !== 'category') rows.push({ ...term, ...buildIndexColumns(term.label), is_synonym: false });
+  return [...new Map(rows.map((row) => [row.tokens, row])).values()];
 }
 
-function termsOf(postings) {
-  const terms = {};
-  for (const { kind, label, category } of postings) {
-    (terms[`${kind} ${label}`] ??= { kind, label, categories: new Set() }).categories.add(category);
-  }
-  return Object.values(terms).flatMap((term) =>
-    waysToWrite(term).map((way) => ({ ...term, ...way, categories: [...term.categories] })),
-  );
+async function deleteIndexRows(tx, ids) {
+  const indexedIds = await tx.values(sql`
+    DELETE FROM search_names WHERE restaurant_id = ANY (${ids}) RETURNING restaurant_id`);
+  if (indexedIds.length > 0) await tx.run(sql`DELETE FROM search_postings WHERE restaurant_id = ANY (${indexedIds})`);
 }
 
-async function forgetPlaces(tx, ids) {
-  await tx.run(sql`DELETE FROM search_names WHERE restaurant_id = ANY (${ids})`);
-  await tx.run(sql`DELETE FROM search_postings WHERE restaurant_id = ANY (${ids})`);
-}
-
-async function insertNames(tx, names) {
+async function insertNames(tx, places) {
+  const names = places.map(({ id, name }) => ({ id, ...buildIndexColumns(name) }));
+  // GIN buffers new keys in a pending list, and merges it in chunks of `work_mem`.
+  await tx.run(sql`SET LOCAL work_mem = '64MB'`);
   await tx.run(sql`
-    INSERT INTO search_names (restaurant_id, sweet_salty, spicy_salty, moist, listed, category, words, initials, keys)
-    SELECT id, sweet_salty, spicy_salty, moist, listed, category, words, initials, keys
-    FROM json_to_recordset(${JSON.stringify(names)}) AS name (id uuid, words text, initials text, keys integer[])
+    INSERT INTO search_names (restaurant_id, sweet_salty, spicy_salty, moist, listed, category, tokens, initials, ngram_keys)
+    SELECT id, sweet_salty, spicy_salty, moist, listed, category, tokens, initials, ngram_keys
+    FROM json_to_recordset(${JSON.stringify(names)}) AS name (id uuid, tokens text, initials text, ngram_keys integer[])
     JOIN restaurants USING (id)`);
-  // GIN parks new keys in a list that every search would have to read whole.
-  await tx.run(sql`SELECT gin_clean_pending_list('search_names_by_key')`);
+  // Every search scans the whole pending list, so it stays unmerged only between the batches of an import.
+  if (places.length < MIN_BULK_BATCH_SIZE) await tx.run(sql`SELECT gin_clean_pending_list('search_names_by_ngram')`);
 }
 
-const insertPostings = (tx, postings) =>
-  tx.run(sql`
-    INSERT INTO search_postings (restaurant_id, sweet_salty, spicy_salty, moist, listed, kind, label, category, area)
-    SELECT id, sweet_salty, spicy_salty, moist, listed, kind, label, category, area
-    FROM json_to_recordset(${JSON.stringify(postings)}) AS posting (id uuid, kind text, label text)
-    JOIN restaurants USING (id)`);
+/** Inserts the postings of the places `ids`, and returns their terms that are not yet in `search_terms`. */
+const insertPostings = (tx, ids) =>
+  tx.rows(sql`
+    WITH inserted AS (
+      INSERT INTO search_postings (restaurant_id, sweet_salty, spicy_salty, moist, listed, kind, label, category, area)
+      SELECT id, sweet_salty, spicy_salty, moist, listed, kind, label, category, area
+      FROM restaurants, split_part(area, ' ', 1) AS district, LATERAL (
+        SELECT DISTINCT 'dish', unnest(menu_keywords)
+        UNION ALL SELECT 'category', category WHERE category <> ${OTHER_CATEGORY}
+        UNION ALL SELECT 'area', area WHERE area <> ''
+        UNION ALL SELECT 'district', district WHERE district LIKE ANY (${DISTRICT_PATTERNS})) term (kind, label)
+      WHERE id = ANY (${ids})
+      RETURNING kind, label, category
+    ), term AS (
+      SELECT kind, label, array_agg(DISTINCT category) COLLATE "default" AS categories FROM inserted GROUP BY kind, label
+    ), updated AS (
+      UPDATE search_terms existing SET categories = ARRAY(SELECT DISTINCT unnest(existing.categories || term.categories))
+      FROM term
+      WHERE (existing.kind, existing.label) = (term.kind, term.label) AND NOT existing.categories @> term.categories
+    )
+    SELECT * FROM term WHERE NOT EXISTS (SELECT FROM search_terms WHERE (kind, label) = (term.kind, term.label))`);
 
-const upsertTerms = (tx, terms) =>
+const insertTerms = (tx, terms) =>
   tx.run(sql`
-    INSERT INTO search_terms AS known (kind, label, words, initials, is_other_name, categories, keys)
-    SELECT * FROM json_to_recordset(${JSON.stringify(terms)}) AS term (
-      kind text, label text, words text, initials text, "isOtherName" boolean, categories text[], keys integer[])
-    ON CONFLICT (kind, label, words) DO UPDATE
-    SET categories = ARRAY(SELECT DISTINCT unnest(known.categories || excluded.categories))
-    WHERE NOT known.categories @> excluded.categories`);
+    INSERT INTO search_terms AS existing (kind, label, tokens, initials, is_synonym, categories, ngram_keys)
+    SELECT * FROM json_to_recordset(${JSON.stringify(terms.flatMap(buildTermRows))}) AS term (
+      kind text, label text, tokens text, initials text, is_synonym boolean, categories text[], ngram_keys integer[])
+    ON CONFLICT (kind, label, tokens) DO UPDATE
+    SET categories = ARRAY(SELECT DISTINCT unnest(existing.categories || excluded.categories))`);
 
-/** Makes a batch of new or changed places searchable. */
+/** Adds a batch of new or changed `places` to the search index. */
 export async function indexForSearch(tx, places) {
   const ids = places.map(({ id }) => id);
-  const names = places.map(({ id, name }) => ({ id, ...searchable(name) }));
-  const postings = places.flatMap(postingsOf);
-  await forgetPlaces(tx, ids);
-  await insertNames(tx, names);
-  await insertPostings(tx, postings);
-  await upsertTerms(tx, termsOf(postings));
+  await deleteIndexRows(tx, ids);
+  await insertNames(tx, places);
+  const newTerms = await insertPostings(tx, ids);
+  await insertTerms(tx, newTerms);
 }

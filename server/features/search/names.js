@@ -1,34 +1,45 @@
 import sql from 'sql-template-tag';
 import { matchColumn } from '../places/queries.js';
-import { ACROSS_WORDS, closenessTo, INSIDE_WORDS, NEARLY_WHOLE, WHOLE, WHOLE_WORDS, WORD_STARTS } from './closeness.js';
-import { comesAfter, hitOrder, inTurn } from './hits.js';
-import { insideKeys, startKeys, wholeKeys } from './keys.js';
+import { buildCursorFilter, buildPassTable, HIT_ORDER } from './hits.js';
+import { getExactKeys, getPrefixKeys, getSubstringKeys } from './ngrams.js';
+import {
+  ACROSS_TOKENS,
+  buildTextRank,
+  EXACT,
+  ONE_EXTRA_CHARACTER,
+  SUBSTRINGS,
+  TOKEN_PREFIXES,
+  WHOLE_TOKENS,
+} from './textRank.js';
 
-// Names are read in rounds, closest first, and PostgreSQL starts no round once the page is full. So the thousands of
-// names that merely hold a common word are read only if the diner scrolls that far.
-const ROUNDS = [
-  { closest: WHOLE, farthest: NEARLY_WHOLE, keysOf: wholeKeys },
-  { closest: WHOLE_WORDS, farthest: WORD_STARTS, keysOf: startKeys },
-  { closest: INSIDE_WORDS, farthest: ACROSS_WORDS, keysOf: insideKeys },
+// Names are scanned in passes of increasing text rank, so the thousands that merely contain a common token are read
+// only when the earlier passes do not fill the page.
+const PASSES = [
+  { minRank: EXACT, maxRank: ONE_EXTRA_CHARACTER, getKeys: getExactKeys },
+  { minRank: WHOLE_TOKENS, maxRank: TOKEN_PREFIXES, getKeys: getPrefixKeys },
+  { minRank: SUBSTRINGS, maxRank: ACROSS_TOKENS, getKeys: getSubstringKeys },
 ];
 
-function roundsFrom(closeness, phrase) {
-  const remaining = ROUNDS.filter(({ farthest }) => farthest >= closeness);
-  const rounds = remaining.map(({ keysOf, ...round }) => ({ ...round, keys: keysOf(phrase) }));
-  return inTurn(rounds, sql`closest integer, farthest integer, keys integer[]`);
+function buildNamePasses(phrase, firstRank) {
+  const passes = PASSES.filter(({ maxRank }) => maxRank >= firstRank).map(({ minRank, maxRank, getKeys }) => ({
+    min_rank: minRank,
+    max_rank: maxRank,
+    keys: getKeys(phrase),
+  }));
+  return buildPassTable(passes, sql`min_rank integer, max_rank integer, keys integer[]`);
 }
 
-export const isAnyName = (db, phrase) =>
-  db.value(sql`
-    SELECT EXISTS (
-      SELECT FROM ${roundsFrom(WHOLE, phrase)}, LATERAL (
-        SELECT FROM search_names WHERE keys @> round.keys AND listed AND ${closenessTo(phrase)} IS NOT NULL OFFSET 0) name)`);
+export const buildNameExists = (phrase) => sql`
+  EXISTS (
+    SELECT FROM ${buildNamePasses(phrase, EXACT)}, LATERAL (
+      SELECT FROM search_names
+      WHERE ngram_keys @> pass.keys AND listed AND ${buildTextRank(phrase)} IS NOT NULL OFFSET 0) name)`;
 
-export const nameHits = (viewer, { phrase, after, count }) => sql`
-  SELECT hit.* FROM ${roundsFrom(after.closeness, phrase)}, LATERAL (
+export const buildNameHitQuery = (viewer, { phrase, cursor, limit }) => sql`
+  SELECT hit.* FROM ${buildNamePasses(phrase, cursor.textRank)}, LATERAL (
     SELECT * FROM (
-      SELECT restaurant_id AS id, ${closenessTo(phrase)} AS closeness, ${matchColumn(viewer)} AS match, NULL AS matched
-      FROM search_names r WHERE keys @> round.keys AND listed OFFSET 0) name
-    WHERE closeness BETWEEN round.closest AND round.farthest AND ${comesAfter(after)}
-    ORDER BY ${hitOrder} LIMIT ${count}) hit
-  ORDER BY round.ordinality LIMIT ${count}`;
+      SELECT restaurant_id AS id, ${buildTextRank(phrase)} AS text_rank, ${matchColumn(viewer)} AS match, NULL AS matched
+      FROM search_names r WHERE ngram_keys @> pass.keys AND listed OFFSET 0) name
+    WHERE text_rank BETWEEN pass.min_rank AND pass.max_rank AND ${buildCursorFilter(cursor)}
+    ORDER BY ${HIT_ORDER} LIMIT ${limit}) hit
+  ORDER BY pass.ordinality LIMIT ${limit}`;

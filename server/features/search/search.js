@@ -3,44 +3,47 @@ import { toPage } from '../../http/paging.js';
 import { toPlaceCard } from '../places/cards.js';
 import { scoredAs, scoringOf } from '../places/scoring.js';
 import { loadViewer } from '../places/viewer.js';
-import { BEFORE_FIRST_HIT, findCardsOfHits } from './hits.js';
-import { firstWithResults, interpret, likeliestTab } from './interpret.js';
-import { nameHits } from './names.js';
-import { phraseOf, wordsOf } from './phrase.js';
-import { findPlainTabs, plainHits } from './plain.js';
-import { termHits } from './shelves.js';
+import { buildScanHitQuery, findTabsByScan } from './fullScan.js';
+import { findHitCards, FIRST_PAGE_CURSOR } from './hits.js';
+import { buildNameHitQuery } from './names.js';
+import { parsePhrase } from './phrase.js';
+import { buildTermHitQuery } from './postings.js';
+import { getFirstTabWithResults, resolvePhrase, selectDefaultTab } from './resolve.js';
 
-async function searchIndex(db, viewer, { phrase, tab, ...page }) {
-  const found = await interpret(db, phrase);
-  const { tabs, correctedTo } = found;
-  tab ??= likeliestTab(found);
+async function searchByIndex(db, viewer, { phrase, requestedTab, cursor, limit }) {
+  const resolution = await resolvePhrase(db, phrase);
+  const { tabs, correctedTo = null } = resolution;
+  const tab = requestedTab ?? selectDefaultTab(resolution);
   if (!tabs[tab]) return { tab, tabs, correctedTo, rows: [] };
 
-  const hits =
-    tab === 'name' ? nameHits(viewer, { ...page, phrase: found.phrase }) : termHits(viewer, { ...page, ...found[tab] });
-  return { tab, tabs, correctedTo, rows: await findCardsOfHits(db, viewer, hits) };
+  const hitQuery =
+    tab === 'name'
+      ? buildNameHitQuery(viewer, { phrase: resolution.phrase, cursor, limit })
+      : buildTermHitQuery(viewer, { ...resolution[tab], cursor, limit });
+  return { tab, tabs, correctedTo, rows: await findHitCards(db, viewer, hitQuery) };
 }
 
-async function searchPlainly(db, viewer, { query, tab, ...page }) {
-  const tabs = await findPlainTabs(db, query);
-  tab ??= firstWithResults(tabs);
-  return { tab, tabs, rows: await findCardsOfHits(db, viewer, plainHits(viewer, { ...page, query, tab })) };
+async function searchByScan(db, viewer, { query, requestedTab, cursor, limit }) {
+  const tabs = await findTabsByScan(db, query);
+  const tab = requestedTab ?? getFirstTabWithResults(tabs);
+  const hitQuery = buildScanHitQuery(viewer, { query, tab, cursor, limit });
+  return { tab, tabs, correctedTo: null, rows: await findHitCards(db, viewer, hitQuery) };
 }
 
 export async function searchPlaces(db, request) {
-  const { q: query, tab, cursor, limit } = request.query;
-  const viewer = scoredAs(await loadViewer(db, request), cursor?.scoring);
-  const search = { query, phrase: phraseOf(wordsOf(query)), tab, after: cursor ?? BEFORE_FIRST_HIT, count: limit + 1 };
+  const { q: query, tab: requestedTab, cursor = FIRST_PAGE_CURSOR, limit } = request.query;
+  const viewer = scoredAs(await loadViewer(db, request), cursor.scoring);
+  const options = { query, phrase: parsePhrase(query), requestedTab, cursor, limit: limit + 1 };
 
-  // The index holds words only, so a search for "&" or an emoji has to read the places.
-  const searchBest = search.phrase.letters ? searchIndex : searchPlainly;
-  const { rows, ...answer } = await withFallback(
+  // The index holds only tokens, so a query such as "&" or an emoji needs the full scan.
+  const runSearch = options.phrase.tokens.length > 0 ? searchByIndex : searchByScan;
+  const { rows, ...metadata } = await withFallback(
     request.log,
-    () => searchBest(db, viewer, search),
-    () => searchPlainly(db, viewer, search),
+    () => runSearch(db, viewer, options),
+    () => searchByScan(db, viewer, options),
   );
 
   const cards = rows.map((row) => toPlaceCard(row, viewer));
-  const positionOf = ({ closeness, match, id }) => ({ closeness, match, id, scoring: scoringOf(viewer) });
-  return { ...answer, correctedTo: answer.correctedTo ?? null, ...toPage(cards, limit, positionOf) };
+  const toCursor = ({ textRank, match, id }) => ({ textRank, match, id, scoring: scoringOf(viewer) });
+  return { ...metadata, ...toPage(cards, limit, toCursor) };
 }

@@ -1,22 +1,26 @@
 import sql, { empty } from 'sql-template-tag';
-import { termClosenessTo } from './closeness.js';
-import { insideKeys } from './keys.js';
+import { getSubstringKeys } from './ngrams.js';
+import { buildTermTextRank } from './textRank.js';
 
-export const labelsOf = (terms) => terms.map(({ label }) => label);
+export const getLabels = (terms) => terms.map(({ label }) => label);
 
-/** Narrows `search_postings` to places in some areas, if any are given. */
-export const within = (areas) => (areas ? sql`AND area = ANY (${areas})` : empty);
+/** Restricts `search_postings` to the areas and districts of `areaTerms`. Empty when `areaTerms` is undefined. */
+export const buildAreaFilter = (areaTerms) =>
+  areaTerms ? sql`AND ARRAY[area, split_part(area, ' ', 1)] && ${getLabels(areaTerms)}` : empty;
 
-/** Whether a listed place has `search_terms t`. A term stays on after its last place has gone. */
-export const isInUse = (areas) => sql`
-  EXISTS (SELECT FROM search_postings WHERE label = t.label AND kind = t.kind AND listed ${within(areas)} OFFSET 0)`;
+/** SQL for whether a listed place has the term `t`. A term is not deleted with its last posting. */
+export const buildPostingExists = (areaTerms) => sql`
+  EXISTS (
+    SELECT FROM search_postings WHERE label = t.label AND kind = t.kind AND listed ${buildAreaFilter(areaTerms)} OFFSET 0)`;
 
-/** The dishes, areas and categories that match a phrase, closest first. */
-export const findTerms = (db, phrase, areas) =>
-  db.rows(sql`
-    SELECT * FROM (
-      SELECT DISTINCT ON (kind, label) kind, label, categories, ${termClosenessTo(phrase)} AS closeness
-      FROM search_terms WHERE keys @> ${insideKeys(phrase)}
-      ORDER BY kind, label, closeness) t
-    WHERE closeness IS NOT NULL AND ${isInUse(areas)}
-    ORDER BY closeness, label`);
+/** A query for a JSON array of the terms that match `phrase`, by text rank. A matching district replaces its areas. */
+export const buildTermQuery = (phrase, areaTerms) => sql`
+  WITH term AS (
+    SELECT DISTINCT ON (kind, label) kind, label, categories, ${buildTermTextRank(phrase)} AS "textRank"
+    FROM search_terms WHERE ngram_keys @> ${getSubstringKeys(phrase)}
+    ORDER BY kind, label, "textRank")
+  SELECT coalesce(json_agg(t ORDER BY "textRank", label), '[]') FROM term t
+  WHERE "textRank" IS NOT NULL
+    AND (kind <> 'area' OR split_part(label, ' ', 1) <> ALL (
+      ARRAY(SELECT label FROM term WHERE kind = 'district' AND "textRank" IS NOT NULL)))
+    AND ${buildPostingExists(areaTerms)}`;
