@@ -3,12 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../components/Banner.js';
+import Button from '../components/Button.js';
 import CentredPanel from '../components/CentredPanel.js';
 import Logo from '../components/Logo.js';
 import Text from '../components/Text.js';
 import CodeForm from '../forms/CodeForm.js';
 import EmailForm from '../forms/EmailForm.js';
 import LinkForm from '../forms/LinkForm.js';
+import ProviderButtons from '../forms/ProviderButtons.js';
 import { useSession } from '../hooks/useSession.js';
 import { colors, gradients, space } from '../theme.js';
 
@@ -33,9 +35,16 @@ export default function SignInScreen({ navigation, route }) {
         </Text>
         {notice && <Banner tone="warning" message={notice} />}
         <EmailForm onSent={setMailedTo} />
+        <ProviderButtons />
         <Text variant="caption" align="center">
           {t('auth:noPassword')}
         </Text>
+        <Button
+          variant="plain"
+          label={t('settings:about.title')}
+          onPress={() => navigation.navigate('About')}
+          style={styles.about}
+        />
       </>
     );
   }
@@ -58,5 +67,6 @@ export default function SignInScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   brand: { alignItems: 'center', gap: space.sm, paddingTop: space.sm },
+  about: { marginVertical: -space.md },
   tagline: { marginTop: -space.sm, marginBottom: space.sm },
 });

@@ -58,6 +58,7 @@ test('signing out ends the session and leaves the next diner nothing', async ({ 
   await expect.poll(stored).toContain('My own words');
 
   await tab(page, 'Me').click();
+  await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(field(page, 'E-mail')).toBeVisible();
