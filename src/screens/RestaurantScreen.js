@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Badge from '../components/Badge.js';
 import Button from '../components/Button.js';
 import MatchBadges from '../components/MatchBadges.js';
+import MiniMap from '../components/MiniMap.js';
 import PagedList from '../components/PagedList.js';
 import PlaceActions from '../components/PlaceActions.js';
 import PlaceFacts from '../components/PlaceFacts.js';
@@ -98,6 +99,7 @@ export default function RestaurantScreen({ navigation, route }) {
               title={t('reviews:compare.title')}
               onOpen={() => navigation.navigate('ComparePosts', { id })}
             />
+            <MiniMap place={place} />
             <PlaceFacts place={place} />
           </>
         }
