@@ -6,6 +6,7 @@
 
 .map-canvas canvas {
   position: absolute;
+  inset: 0;
   outline-offset: -2px;
 }
 
