@@ -1,26 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
-import { keysOf, sameSpot } from './identity.js';
+import { keysOf, POSITION_TOLERANCE_DEGREES } from './identity.js';
 import { storePlaces } from './store.js';
 
 const DINERS_SOURCE = 'diners';
 // About a kilometre.
-const AREA_REACH_DEGREES = 0.01;
+const AREA_RADIUS_DEGREES = 0.01;
 
 export const findDetails = (db, id) =>
   db.value(sql`SELECT details_of(r) FROM restaurants r WHERE id = ${id} AND in_city`);
 
-/** The listed place of this name on this spot, if there is one. */
+const selectNearbyPlaces = ({ lat, lng }, degrees) => sql`
+  SELECT id, area FROM ranked_places WHERE listed
+    AND point(lng, lat) <@ box(point(${lng - degrees}, ${lat - degrees}), point(${lng + degrees}, ${lat + degrees}))
+  ORDER BY point(lng, lat) <-> point(${lng}, ${lat})`;
+
+/** Returns the listed place with the same name and position as `place`, if any. */
 export async function findSamePlace(db, place) {
-  const neighbours = await db.rows(sql`
-    SELECT id, name FROM restaurants WHERE listed AND ${sameSpot({ lat: sql`lat`, lng: sql`lng` }, place)}`);
-  return neighbours.find((neighbour) => keysOf(neighbour).name === keysOf(place).name);
+  const candidates = await db.rows(sql`
+    SELECT id, name FROM (${selectNearbyPlaces(place, POSITION_TOLERANCE_DEGREES)}) nearby JOIN restaurants USING (id)`);
+  return candidates.find((candidate) => keysOf(candidate).name === keysOf(place).name);
 }
 
-const findAreaAround = (db, { lat, lng }) =>
-  db.value(sql`
-    SELECT area FROM restaurants, LATERAL (SELECT abs(lat - ${lat}) + abs(lng - ${lng}) AS gap) apart
-    WHERE listed AND area IS NOT NULL AND gap < ${AREA_REACH_DEGREES} ORDER BY gap LIMIT 1`);
+const findNearestArea = (db, position) =>
+  db.value(
+    sql`SELECT area FROM (${selectNearbyPlaces(position, AREA_RADIUS_DEGREES)}) nearby WHERE area IS NOT NULL LIMIT 1`,
+  );
 
 const pinDetails = (tx, id, changes) =>
   tx.row(sql`
@@ -29,7 +34,7 @@ const pinDetails = (tx, id, changes) =>
 
 /** Changes some of a place's details for good: later imports leave those as they are. */
 export async function correctPlace(tx, id, changes, now) {
-  const area = 'lat' in changes ? await findAreaAround(tx, changes) : undefined;
+  const area = 'lat' in changes ? await findNearestArea(tx, changes) : undefined;
   const { providerId, details } = await pinDetails(tx, id, { ...changes, area });
   await storePlaces(tx, [{ providerId, ...details }], now);
   return id;
@@ -42,7 +47,7 @@ export async function addPlace(tx, details, now) {
   if (known) return known.id;
 
   const providerId = `${DINERS_SOURCE}:${randomUUID()}`;
-  const area = await findAreaAround(tx, details);
+  const area = await findNearestArea(tx, details);
   const [{ id }] = await storePlaces(tx, [{ providerId, menuKeywords: [], area, ...details }], now);
   await pinDetails(tx, id, { ...details, closed: false });
 

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { changedPlaces } from './changes.js';
+import { findChangedPlaces } from './changes.js';
 import { addIncoming, openIncoming, recogniseIncoming, recordListings } from './incoming.js';
 import { storePlaces } from './store.js';
 
@@ -41,7 +41,7 @@ export function importPlaces(db, places, { source, wholeList = false, onStored }
     await recordListings(tx, source);
 
     const counts = { added: 0, updated: 0, closed: 0 };
-    for await (const batch of changedPlaces(tx, { source, wholeList })) {
+    for await (const batch of findChangedPlaces(tx, { source, wholeList })) {
       await storePlaces(tx, batch);
       for (const { outcome } of batch) counts[outcome] += 1;
       onStored?.(counts.added + counts.updated + counts.closed);

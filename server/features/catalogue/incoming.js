@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { keysOf, sameSpot } from './identity.js';
+import { keysOf, POSITION_TOLERANCE_DEGREES } from './identity.js';
 
 // An import's working table, `incoming`, holds its rows so that memory need not.
 
@@ -24,13 +24,13 @@ export const addIncoming = (tx, places) =>
     FROM jsonb_to_recordset(${JSON.stringify(places.map(toRow))}) AS place (
       status text, "providerId" text, "sourceId" text, name text, address text, lat float8, lng float8, details jsonb)`);
 
-const NEAR = sameSpot({ lat: sql`i.lat`, lng: sql`i.lng` }, { lat: sql`l.lat`, lng: sql`l.lng` });
+const POSITIONS_MATCH = sql`abs(i.lat - l.lat) < ${POSITION_TOLERANCE_DEGREES} AND abs(i.lng - l.lng) < ${POSITION_TOLERANCE_DEGREES}`;
 
 /** Signs that a row is a known place, the surest first. An id alone is not one: it may be only a row number. */
 const SIGNS = [
   sql`i.name_key = l.name_key AND i.address_key = l.address_key`,
-  sql`i.name_key = l.name_key AND ${NEAR}`,
-  sql`i.source_id = l.source_id AND (i.name_key = l.name_key OR i.address_key = l.address_key OR ${NEAR})`,
+  sql`i.name_key = l.name_key AND ${POSITIONS_MATCH}`,
+  sql`i.source_id = l.source_id AND (i.name_key = l.name_key OR i.address_key = l.address_key OR ${POSITIONS_MATCH})`,
 ];
 
 /** Open rows choose first, since a place's earlier licences are listed beside its present one, as closed. */
