@@ -5,8 +5,8 @@ import { readCity } from '@kinbite/server/features/city/city.js';
 import { BUNDLED_CITY_FILE } from '@kinbite/server/settings.js';
 import { program } from 'commander';
 import { tableFromFeatures } from '../places/files/features.js';
+import { parsePlaces } from '../places/parsePlaces.js';
 import { describeTally } from '../places/report.js';
-import { siftPlaces } from '../places/sift.js';
 import { OSM_SOURCE } from '../places/source.js';
 import { Tally } from '../places/Tally.js';
 import { sourceFeatures } from './sourceFeatures.js';
@@ -17,7 +17,7 @@ const table = tableFromFeatures({ features: sourceFeatures(folder) });
 const tally = new Tally();
 
 const lines = [];
-for await (const { status, sourceId, keys, providerId, ...place } of siftPlaces([table], tally, { city })) {
+for await (const { status, sourceId, keys, providerId, ...place } of parsePlaces([table], tally, { city })) {
   if (status === 'open') lines.push(JSON.stringify({ providerId, ...place }));
 }
 

@@ -10,16 +10,16 @@ export class Tally {
   withArea = 0;
   withMenu = 0;
   firstPlaces = [];
-  /** By reason: `{count, rows}`, with the labels of the first few rows. */
+  /** By reason: `{count, rows, firstValue}`, with the labels of the first few rows. */
   skipped = {};
   /** The bounds of the places outside the city. */
-  elsewhere = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+  outsideBounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
 
   countOf(reason) {
     return this.skipped[reason]?.count ?? 0;
   }
 
-  keep(place) {
+  addPlace(place) {
     this.rows += 1;
     this.places += 1;
     if (place.category !== OTHER_CATEGORY) this.withCategory += 1;
@@ -28,17 +28,17 @@ export class Tally {
     if (this.places <= EXAMPLES) this.firstPlaces.push(place);
   }
 
-  skip(reason, label, place) {
+  addSkippedRow({ reason, value }, rowLabel, place) {
     this.rows += 1;
-    const skipped = (this.skipped[reason] ??= { count: 0, rows: [] });
+    const skipped = (this.skipped[reason] ??= { count: 0, rows: [], firstValue: value });
     skipped.count += 1;
-    if (skipped.count <= EXAMPLES) skipped.rows.push(label);
-    if (reason === 'outside') this.#stretchElsewhere(place);
+    if (skipped.count <= EXAMPLES) skipped.rows.push(rowLabel);
+    if (reason === 'outside') this.#extendOutsideBounds(place);
   }
 
-  #stretchElsewhere({ lat, lng }) {
-    const { west, south, east, north } = this.elsewhere;
-    this.elsewhere = {
+  #extendOutsideBounds({ lat, lng }) {
+    const { west, south, east, north } = this.outsideBounds;
+    this.outsideBounds = {
       west: Math.min(west, lng),
       south: Math.min(south, lat),
       east: Math.max(east, lng),

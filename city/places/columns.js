@@ -46,32 +46,41 @@ const translatedNames = (headings) =>
     .sort((a, b) => (a === 'name:en') - (b === 'name:en') || a.localeCompare(b, 'en'))
     .map(plain);
 
-/** For each field, the indexes of the columns that hold it. `chosen` is the operator's own `{field: heading}`. */
-export function findColumns(headings, chosen = {}) {
-  const present = headings.map(plain);
-  const wanted = (field) => {
-    if (field in chosen) return [plain(chosen[field])].filter(Boolean);
-    return [...USUAL_HEADINGS.get(field), ...(field === 'name' ? translatedNames(headings) : [])];
-  };
-  const indexesOf = (field) => wanted(field).map((heading) => present.indexOf(heading));
-  return Object.fromEntries(FIELDS.map((field) => [field, indexesOf(field).filter((index) => index >= 0)]));
+/** Maps each field to the indexes of its columns. `overrides` is `{field: heading}` from the --column option. */
+export function findColumns(headings, overrides = {}) {
+  const normalizedHeadings = headings.map(plain);
+  const overriddenHeadings = Object.values(overrides).map(plain);
+
+  function listCandidateHeadings(field) {
+    if (field in overrides) return [plain(overrides[field])].filter(Boolean);
+    const defaults = [...USUAL_HEADINGS.get(field), ...(field === 'name' ? translatedNames(headings) : [])];
+    return defaults.filter((heading) => !overriddenHeadings.includes(heading));
+  }
+
+  const findIndexes = (field) =>
+    listCandidateHeadings(field)
+      .map((heading) => normalizedHeadings.indexOf(heading))
+      .filter((index) => index >= 0);
+  return Object.fromEntries(FIELDS.map((field) => [field, findIndexes(field)]));
 }
 
 /** How many fields a row names. The header is the row that names the most. */
 export const countFields = (cells, chosen) =>
   Object.values(findColumns(cells, chosen)).filter((indexes) => indexes.length > 0).length;
 
-export function requireColumns(columns, { headings, hasGeometry }, chosen = {}) {
-  const lacks = (field) => columns[field].length === 0;
-  const refuse = (cause) => {
-    throw new SetupError(`${cause}\nIts columns are: ${headings.filter(Boolean).slice(0, 60).join(', ')}`);
-  };
+export function requireColumns(columns, { headings, hasGeometry }, overrides = {}) {
+  const isMissing = (field) => columns[field].length === 0;
+  const createError = (cause) =>
+    new SetupError(`${cause}\nIts columns are: ${headings.filter(Boolean).slice(0, 60).join(', ')}`);
 
-  const absent = Object.keys(chosen).find((field) => chosen[field] && lacks(field));
-  if (absent) refuse(`The file has no column "${chosen[absent]}".`);
-  if (lacks('name')) refuse('No column holds the places’ names. Point to it with --column name=HEADING.');
-  if (!hasGeometry && (lacks('lat') || lacks('lng'))) {
-    refuse(
+  if (headings.length === 0) throw new SetupError('The file is empty.');
+  for (const [field, heading] of Object.entries(overrides)) {
+    if (heading && isMissing(field)) throw createError(`--column ${field}=${heading}: the file has no such column.`);
+  }
+  if (isMissing('name'))
+    throw createError('No column holds the places’ names. Point to it with --column name=HEADING.');
+  if (!hasGeometry && (isMissing('lat') || isMissing('lng'))) {
+    throw createError(
       'The file has no positions: no columns hold latitude and longitude, and addresses are not looked up. ' +
         'If it does have them, add --column lat=HEADING --column lng=HEADING.',
     );

@@ -1,33 +1,39 @@
 import { isGarbled } from './garbled.js';
 
-const LONGEST_TEXT = 300;
-const NO_VALUE = /^([-–—]?|null|none|nan|#?n\/?a|\\N|없음)$/i;
-const UNEVEN_SPACE = /\s{2,}|[^\S ]/g;
+const MAX_TEXT_LENGTH = 300;
+const NULL_MARKER = /^([-–—]?|null|none|nan|#?n\/?a|\\N|없음)$/i;
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 
-// A restaurant may well be called Nan.
-const isValue = (text, field) => (field === 'name' ? text !== '' : !NO_VALUE.test(text));
+// An "area" column can hold a floor size or OpenStreetMap's area=yes, and a "menu" column a URL.
+const IGNORED_VALUES = { area: /^(yes|no|[\d.,]+)$/, menu: /^https?:/ };
 
-const tidy = (cell) => cell.replaceAll('\u200b', '').replace(UNEVEN_SPACE, ' ').trim().normalize();
+function hasValue(text, field) {
+  // "Nan" and "None" are valid restaurant names.
+  if (field === 'name') return text !== '';
+  return !NULL_MARKER.test(text) && !IGNORED_VALUES[field]?.test(text);
+}
+
+const normalizeText = (cell) => cell.replaceAll('\u200b', '').replace(IRREGULAR_WHITESPACE, ' ').trim().normalize();
 
 /**
- * Makes a function from a row's cells to `{fields, fault}`. Each field lists its columns' texts, the best first.
- * A text that is unfit to store is left out, and named by `fault`.
+ * Returns a function from a row's cells to `{fields, problem}`. Each field lists its columns' texts in priority order.
+ * A garbled or overlong text is omitted, and `problem` is then `{reason, value}`.
  */
-export function fieldReader(columns) {
-  const present = Object.entries(columns).flatMap(([field, indexes]) => indexes.map((index) => ({ field, index })));
-  const blank = Object.fromEntries(Object.keys(columns).map((field) => [field, []]));
+export function createFieldParser(columns) {
+  const mappings = Object.entries(columns).flatMap(([field, indexes]) => indexes.map((index) => ({ field, index })));
+  const emptyFields = Object.fromEntries(Object.keys(columns).map((field) => [field, []]));
 
   return (cells) => {
-    const fields = { ...blank };
-    let fault;
-    for (const { field, index } of present) {
+    const fields = { ...emptyFields };
+    let problem;
+    for (const { field, index } of mappings) {
       if (!cells[index]) continue;
       const isMenu = field === 'menu';
-      const text = tidy(isMenu ? cells[index].replaceAll('\n', ';') : cells[index]);
-      if (isGarbled(text)) fault = 'garbled';
-      else if (text.length > LONGEST_TEXT && !isMenu) fault ??= 'tooLong';
-      else if (isValue(text, field)) fields[field] = [...fields[field], text];
+      const text = normalizeText(isMenu ? cells[index].replaceAll('\n', ';') : cells[index]);
+      if (isGarbled(text)) problem = { reason: 'garbled', value: text };
+      else if (text.length > MAX_TEXT_LENGTH && !isMenu) problem ??= { reason: 'tooLong', value: text };
+      else if (hasValue(text, field)) fields[field] = [...fields[field], text];
     }
-    return { fields, fault };
+    return { fields, problem };
   };
 }

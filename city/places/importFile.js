@@ -6,12 +6,12 @@ import { readSettings } from '@kinbite/server/settings.js';
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { readTables } from './files/readTables.js';
+import { parsePlaces } from './parsePlaces.js';
 import { describeChanges, describeFirstPlaces, describeTally, figure } from './report.js';
-import { siftPlaces } from './sift.js';
 import { defaultSource } from './source.js';
 import { Tally } from './Tally.js';
 
-const PROGRESS_EVERY_MS = 3000;
+const PROGRESS_INTERVAL_MS = 3000;
 
 async function store(places, options) {
   const db = openDatabase(readSettings(process.env, ['DATABASE_URL']).DATABASE_URL);
@@ -25,26 +25,27 @@ async function store(places, options) {
   }
 }
 
-async function rehearse(places, tally) {
+async function previewPlaces(places, tally) {
   await finished(Readable.from(places).resume());
-  return `${describeFirstPlaces(tally)}\nThis was a dry run: nothing was written.`;
+  const notice = 'This was a dry run: nothing was written.';
+  return tally.places > 0 ? `${describeFirstPlaces(tally)}\n${notice}` : notice;
 }
 
 export async function importFile(file, options) {
   const city = await readCity(readSettings(process.env, ['CITY_FILE']).CITY_FILE);
   const tables = await readTables(file, options);
   const tally = new Tally();
-  const places = siftPlaces(tables, tally, { ...options, city });
+  const places = parsePlaces(tables, tally, { ...options, city });
   const { dryRun, wholeList, source = defaultSource(file, tables) } = options;
 
-  let stored = 0;
-  const onStored = (count) => (stored = count);
-  const showProgress = () => console.error(`… ${figure(tally.rows)} rows read, ${figure(stored)} places written`);
-  const progress = setInterval(showProgress, PROGRESS_EVERY_MS);
+  let storedCount = 0;
+  const onStored = (count) => (storedCount = count);
+  const showProgress = () => console.error(`… ${figure(tally.rows)} rows read, ${figure(storedCount)} places written`);
+  const progressTimer = setInterval(showProgress, PROGRESS_INTERVAL_MS);
   try {
-    const outcome = await (dryRun ? rehearse(places, tally) : store(places, { source, wholeList, onStored }));
-    console.log(`${describeTally(tally)}\n${outcome}`);
+    const summary = await (dryRun ? previewPlaces(places, tally) : store(places, { source, wholeList, onStored }));
+    console.log(`${describeTally(tally)}\n${summary}`);
   } finally {
-    clearInterval(progress);
+    clearInterval(progressTimer);
   }
 }

@@ -11,6 +11,9 @@ const KOREAN_1985 = {
 };
 const TIED_TO_WGS84 = /\+towgs84|\+datum|\+nadgrids=@null|\+ellps=(GRS80|WGS84)/;
 
+const GROUPED_INTEGER = /^-?\d{1,3}((,\d{3})+|(\.\d{3})+)$/;
+const THOUSANDS_SEPARATOR = /[.,](?=\d{3}[.,])/g;
+
 function definitionOf(crs) {
   if (/CRS:?84$/i.test(crs)) return 'WGS84';
   const code = /^(?:.*EPSG:[\d.]*:|EPSG:)?(\d+)$/i.exec(crs)?.[1];
@@ -45,10 +48,20 @@ export function unprojector(crs) {
   };
 }
 
-/** Reads 37.5, 37,5, 188,884.07 and 188.884,07: the last mark is the decimal one. */
-export function readCoordinate(text) {
-  const digits = text.replace('−', '-').replace(/[\s'°]|[.,](?=\d{3}[.,])/g, '');
-  return /^[+-]?\d/.test(digits) ? Number(digits.replace(',', '.')) : NaN;
+export const isProjectedCrs = (crs) => !new proj4.Proj(definitionOf(crs)).names.includes('longlat');
+
+/**
+ * Parses 37.5, 37,5, 188,884.07 and 188.884,07: the last separator is the decimal separator. The exception is
+ * 199,200 when `isProjected`, which is an integer because projected coordinates are far above 1,000.
+ */
+export function parseCoordinate(text, { isProjected }) {
+  const number = text
+    .normalize('NFKC')
+    .replace('−', '-')
+    .replace(/[\s']|°$/g, '');
+  if (!/^[+-]?\d/.test(number)) return NaN;
+  if (isProjected && GROUPED_INTEGER.test(number)) return Number(number.replace(/[.,]/g, ''));
+  return Number(number.replace(THOUSANDS_SEPARATOR, '').replace(',', '.'));
 }
 
 export const isDegrees = ({ lat, lng }) => Math.abs(lat) <= 180 && Math.abs(lng) <= 180;

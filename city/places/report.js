@@ -2,18 +2,24 @@ const LEFT_OUT = {
   closed: 'closed',
   otherTrade: 'not a place to eat',
   duplicate: 'duplicate',
-  outside: 'outside the city',
 };
 
 const BAD_ROWS = {
   noName: 'no name',
   noPosition: 'no position',
+  invalidPosition: 'position is not a number',
+  outside: 'outside the city',
   swapped: 'latitude and longitude swapped',
   projected: 'position not in degrees',
   garbled: 'garbled text',
   tooLong: 'text too long',
   tooManyCells: 'more cells than the header has',
 };
+
+const MAX_QUOTED_LENGTH = 40;
+
+/** Quotes a value from the file for a message, with its control characters escaped. */
+export const quoteValue = (value) => JSON.stringify(String(value).slice(0, MAX_QUOTED_LENGTH));
 
 export const figure = (count) => count.toLocaleString('en');
 

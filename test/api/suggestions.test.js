@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { startKinbite } from '../support/kinbite.js';
-import { fileOf, runImport } from '../support/placeFiles.js';
+import { runImport, writeTempFile } from '../support/placeFiles.js';
 
 const kinbite = await startKinbite();
 after(kinbite.stop);
@@ -39,7 +39,7 @@ test('a place that two diners miss, and that a file then lists, is there once', 
   const [{ restaurantId }] = await Promise.all(suggestions.map((suggestion) => decide(suggestion, 'approved')));
 
   const rows = ['name,address,lat,lng', 'MANDU BAR,Gabriel Pereira 10,-34.9106,-56.1504'];
-  await runImport(kinbite, fileOf('guide.csv', rows), '--whole-list');
+  await runImport(kinbite, writeTempFile('guide.csv', rows), '--whole-list');
 
   assert.deepEqual(await idsNamed('Mandu Bar'), [restaurantId]);
   const { name, category, address } = await diners[0].get(`/restaurants/${restaurantId}`);
@@ -49,7 +49,7 @@ test('a place that two diners miss, and that a file then lists, is there once', 
 test('a later import undoes neither a correction nor a closure, and still updates the rest', async () => {
   const diner = await kinbite.newDiner();
   const licences = (menu) =>
-    fileOf('licences.csv', ['name,menu,lat,lng', `El Fogom,${menu},-34.88,-56.1`, `Ya No,${menu},-34.87,-56.1`]);
+    writeTempFile('licences.csv', ['name,menu,lat,lng', `El Fogom,${menu},-34.88,-56.1`, `Ya No,${menu},-34.87,-56.1`]);
   await runImport(kinbite, licences('asado'));
   const [[misspelt], [gone]] = await Promise.all([idsNamed('El Fogom'), idsNamed('Ya No')]);
   await approved(diner, {

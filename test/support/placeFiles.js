@@ -2,16 +2,38 @@ import assert from 'node:assert/strict';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { readTables } from '../../city/places/files/readTables.js';
+import { parsePlaces } from '../../city/places/parsePlaces.js';
+import { Tally } from '../../city/places/Tally.js';
 import { runCommand } from './command.js';
 
-const folder = mkdtempSync(join(tmpdir(), 'kinbite-places-'));
-process.on('exit', () => rmSync(folder, { recursive: true }));
+export const SEOUL = {
+  name: 'Seoul',
+  centre: { lat: 37.5665, lng: 126.978 },
+  bounds: { west: 126.76, south: 37.41, east: 127.19, north: 37.72 },
+  timeZone: 'Asia/Seoul',
+  credit: '',
+};
 
-/** Writes text, bytes or a list of lines to a file of this name, and gives its path. */
-export function fileOf(name, content) {
-  const file = join(mkdtempSync(join(folder, 'file-')), name);
+const tempDirectory = mkdtempSync(join(tmpdir(), 'kinbite-places-'));
+process.on('exit', () => rmSync(tempDirectory, { recursive: true }));
+
+/** Writes `content` (a string, a buffer or an array of lines) to a new file called `name`, and returns its path. */
+export function writeTempFile(name, content) {
+  const file = join(mkdtempSync(join(tempDirectory, 'file-')), name);
   writeFileSync(file, Array.isArray(content) ? content.join('\n') : content);
   return file;
+}
+
+/** Parses `file` without a database, and returns its open places and its tally. `options.city` defaults to Seoul. */
+export async function readPlaces(file, options = {}) {
+  const tally = new Tally();
+  const rows = parsePlaces(await readTables(file, options), tally, { city: SEOUL, ...options });
+  const places = await Readable.from(rows)
+    .filter((place) => place.status === 'open')
+    .toArray();
+  return { places, tally };
 }
 
 /** Runs `npm run city -- places` on a running server's database, and gives `{ code, output }`. */

@@ -11,16 +11,20 @@ const textOf = (value) => (Array.isArray(value) ? value.join(';') : String(value
 // osmium's --attributes=type,id writes the two halves of OpenStreetMap's id apart.
 const idOf = ({ id, properties }) => (properties?.['@type'] ? `${properties['@type']}/${properties['@id']}` : id);
 
-function pointOf(geometry) {
-  if (!geometry) return undefined;
-  return geometry.type === 'Point' ? geometry.coordinates : center(geometry).geometry.coordinates;
+function getCentrePoint(geometry) {
+  try {
+    return (geometry.type === 'Point' ? geometry : center(geometry).geometry).coordinates.map(Number);
+  } catch {
+    // A null or malformed geometry invalidates only its row.
+    return undefined;
+  }
 }
 
 /** Makes a table of GeoJSON features, whose properties are its columns. */
 export function tableFromFeatures({ features, crs }, chosen) {
   const things = features.map((feature) => ({
     tags: { ...feature.properties, id: feature.properties?.id ?? idOf(feature) },
-    point: pointOf(feature.geometry),
+    point: getCentrePoint(feature.geometry),
   }));
   const headings = [...new Set(['id', ...things.flatMap(({ tags }) => Object.keys(tags))])];
   const used = new Set(Object.values(findColumns(headings, chosen)).flat());
