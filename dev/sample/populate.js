@@ -7,6 +7,7 @@ import { SAMPLE_MARK } from './mark.js';
 import { inventPhotos } from './photos.js';
 import { HISTORY_DAYS, inventLikes, inventReviews } from './reviews.js';
 import { storeCommunity } from './store.js';
+import { openSampleTables } from './tables.js';
 
 const SEED = 7;
 const MAX_PLACES = 1000;
@@ -34,5 +35,6 @@ async function addCommunity({ db, city, clock }) {
 export async function populateSample(server) {
   const isPopulated = await server.db.value(sql`SELECT EXISTS (SELECT FROM users WHERE email = ${REGULAR_EMAIL})`);
   if (!isPopulated) await addCommunity(server);
+  await openSampleTables(server);
   server.city.name += SAMPLE_MARK;
 }

@@ -25,3 +25,14 @@ test('the sample community is marked, made once, and shows taste matching at wor
   await populateSample(kinbite.server);
   assert.deepEqual(await compareAll(), comparisons);
 });
+
+test('each sample host has one open table, however often the sample is populated', async () => {
+  await populateSample(kinbite.server);
+  await populateSample(kinbite.server);
+  const regular = await kinbite.signIn(REGULAR_EMAIL);
+
+  const tables = await regular.all('/mate-requests');
+
+  assert.equal(tables.length, 24);
+  assert.equal(new Set(tables.map(({ hostId }) => hostId)).size, 24);
+});
