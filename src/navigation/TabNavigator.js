@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
+import { useNotices } from '../hooks/useNotices.js';
 import { useSession } from '../hooks/useSession.js';
+import { useMateBadgeCount } from '../hooks/useTables.js';
 import { screenLayout } from './screenLayout.js';
 import { TABS } from './screens.js';
 import TabBar from './TabBar.js';
@@ -9,6 +11,8 @@ const Tabs = createBottomTabNavigator();
 
 export default function TabNavigator({ navigation }) {
   const isNew = useSession((session) => session.isNew);
+  const badgeCounts = { Mates: useMateBadgeCount() };
+  useNotices();
 
   useEffect(() => {
     if (isNew) navigation.navigate('Onboarding');
@@ -21,7 +25,12 @@ export default function TabNavigator({ navigation }) {
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ name, component, options }) => (
-        <Tabs.Screen key={name} name={name} component={component} options={options} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ ...options, tabBarBadge: badgeCounts[name] }}
+        />
       ))}
     </Tabs.Navigator>
   );
