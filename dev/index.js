@@ -2,5 +2,12 @@ import { createApp } from '@kinbite/app/App.js';
 import * as device from '@kinbite/app/device/index.js';
 import { registerRootComponent } from 'expo';
 import HouseBanner from './HouseBanner.js';
+import { createLocalNotifier } from './localNotifier.js';
+import { phoneNotifications } from './phoneNotifications.js';
+import { withSampleRibbon } from './sample/withSampleRibbon.js';
 
-registerRootComponent(createApp({ ...device, apiUrl: process.env.EXPO_PUBLIC_API_URL, AdSlot: HouseBanner }));
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const notifier = createLocalNotifier(phoneNotifications);
+const App = createApp({ ...device, apiUrl, AdSlot: HouseBanner, notifier });
+
+registerRootComponent(withSampleRibbon(App, apiUrl));

@@ -4,17 +4,17 @@ import { showToast } from '@kinbite/app/utils/toast.js';
 import { AppState } from 'react-native';
 
 /**
- * The app's half of the local Notifier, fed by server/notifier.js. A notice shows in the app while that is in front,
- * and otherwise goes to `system`, the phone's or the browser's notifications.
+ * The client of the local Notifier, fed by server/notifier.js. A notice is a toast while the app is active, and
+ * otherwise goes to `systemNotifications` (phoneNotifications or browserNotifications).
  */
-export function createLocalNotifier(system) {
+export function createLocalNotifier(systemNotifications) {
   async function notify(userId, type, payload) {
-    if (AppState.currentState !== 'active') return system.show({ userId, type, payload });
+    if (AppState.currentState !== 'active') return systemNotifications.showNotice({ userId, type, payload });
     if (type !== 'message' || !isRoomInView(payload.requestId)) showToast(`${payload.title} · ${payload.body}`, 'info');
   }
 
   function listen({ userId, services, onArrive, onOpen }) {
-    const channel = keepSocketOpen(services, {
+    const socket = keepSocketOpen(services, {
       admissionPath: '/me/notifications',
       path: () => '/dev/notices',
       onEvent({ type, payload }) {
@@ -22,12 +22,14 @@ export function createLocalNotifier(system) {
         notify(userId, type, payload);
       },
     });
-    const ignoreTaps = system.onTap((notice) => notice.userId === userId && onOpen(notice.type, notice.payload));
+    const removeTapListener = systemNotifications.addTapListener((notice) => {
+      if (notice.userId === userId) onOpen(notice.type, notice.payload);
+    });
     return () => {
-      channel.close();
-      ignoreTaps();
+      socket.close();
+      removeTapListener();
     };
   }
 
-  return { register: system.askPermission, notify, listen };
+  return { register: systemNotifications.requestPermission, notify, listen };
 }

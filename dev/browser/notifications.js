@@ -1,9 +1,9 @@
 let tapListener;
 
 export const browserNotifications = {
-  askPermission: () => Notification.requestPermission(),
+  requestPermission: () => Notification.requestPermission(),
 
-  show(notice) {
+  showNotice(notice) {
     const notification = new Notification(notice.payload.title, { body: notice.payload.body });
     notification.onclick = () => {
       window.focus();
@@ -11,7 +11,7 @@ export const browserNotifications = {
     };
   },
 
-  onTap(listener) {
+  addTapListener(listener) {
     tapListener = listener;
     return () => (tapListener = undefined);
   },

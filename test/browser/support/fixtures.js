@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { createNotifier } from '../../../dev/server/notifier.js';
 import { startKinbite } from '../../support/kinbite.js';
 import { serveApp } from './serveApp.js';
 
@@ -27,6 +28,7 @@ export const test = base.extend({
 
   async kinbite({ appUrl, serverParts }, provide) {
     const kinbite = await startKinbite({
+      notifier: createNotifier(),
       ...serverParts,
       settings: { APP_URL: `${appUrl}/`, ...serverParts.settings },
     });
