@@ -6,6 +6,7 @@ export const cardColumns = (viewer) => sql`
   r.menu_keywords, r.sweet_salty, r.spicy_salty, r.moist, r.review_count, r.score_sum, r.revisit_count,
   (SELECT photo_urls[1] FROM reviews
    WHERE r.detailed_count > 0 AND restaurant_id = r.id AND visible AND photo_urls <> '{}'
+     AND user_id <> ALL (ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = ${viewer.id}))
    ORDER BY like_count DESC, created_at DESC LIMIT 1) AS photo_url,
   EXISTS (SELECT FROM saved_places WHERE user_id = ${viewer.id} AND restaurant_id = r.id) AS saved`;
 
