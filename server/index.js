@@ -9,7 +9,7 @@ try {
   // The server already accepts requests, so the signal handlers must not wait for the job runner.
   const jobsStarted = startJobs(server);
   closeWithGrace({ logger: server.log }, async ({ err }) => {
-    if (err) server.log.error(err);
+    if (err) server.log.error({ err }, 'uncaught_exception');
     await Promise.all([server.close(), jobsStarted.then((jobs) => jobs.stop())]);
   });
   await jobsStarted;
