@@ -12,7 +12,7 @@ export default function ChatScreen({ route }) {
 
   return (
     <Screen scroll title={t('mates:chat.title')}>
-      {table || isUnavailable ? <TableUnavailable title={t('mates:chat.noSeat')} /> : <QueryState query={query} />}
+      {table || isUnavailable ? <TableUnavailable title={t('mates:chat.notMember')} /> : <QueryState query={query} />}
     </Screen>
   );
 }

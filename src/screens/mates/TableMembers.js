@@ -20,11 +20,11 @@ export default function TableMembers({ table }) {
 
   return (
     <Card title={t('mates:table.members')}>
-      {!table.hosting && <DinerRow diner={table.host} detail={t('mates:table.host')} />}
+      {!table.hosting && <DinerRow diner={table.host} roleLabel={t('mates:table.host')} />}
       {guests.map(({ id, applicant }) => (
         <Row key={id} gap={0}>
           <View style={styles.guest}>
-            <DinerRow diner={applicant} detail={t('mates:table.guest')} />
+            <DinerRow diner={applicant} roleLabel={t('mates:table.guest')} />
           </View>
           {table.hosting && !table.chat.readOnly && (
             <ConfirmAction
