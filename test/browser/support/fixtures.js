@@ -36,22 +36,24 @@ export const test = base.extend({
     await kinbite.stop();
   },
 
-  /** `openApp(path, { as: diner, ...contextOptions })` gives a page on a phone of its own, signed out without `as`. */
+  /** `openApp(path, { as: diner, ...contextOptions })` returns a page in a new browser context, signed out without `as`. */
   async openApp({ browser, appUrl, kinbite }, provide) {
-    const phones = [];
-    const crashes = [];
+    const contexts = [];
+    const uncaughtErrors = [];
 
     await provide(async (path, { as: diner, ...options } = {}) => {
-      const phone = await browser.newContext({ storageState: diner && storedSession(appUrl, diner), ...options });
-      phones.push(phone);
-      phone.on('weberror', (crash) => crashes.push(crash.error().stack));
-      await phone.addInitScript((url) => (window.KINBITE_API_URL = url), kinbite.url);
-      const page = await phone.newPage();
+      const context = await browser.newContext({ storageState: diner && storedSession(appUrl, diner), ...options });
+      contexts.push(context);
+      context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
+      await context.addInitScript((url) => (window.KINBITE_API_URL = url), kinbite.url);
+      // The headless shell fires no `change` on navigator.connection. Without it, NetInfo listens to online and offline.
+      await context.addInitScript('delete Navigator.prototype.connection');
+      const page = await context.newPage();
       await page.goto(path);
       return page;
     });
 
-    await Promise.all(phones.map((phone) => phone.close()));
-    expect(crashes).toEqual([]);
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors).toEqual([]);
   },
 });
