@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -11,7 +12,9 @@ import regularFont from './assets/fonts/Pretendard-Regular.otf';
 import Toast from './components/Toast.js';
 import { AccountDataContext, useOpenAccountData } from './hooks/useAccountData.js';
 import { ServicesContext } from './hooks/useServices.js';
+import { usePediaQuery } from './hooks/useVisits.js';
 import RootNavigator from './navigation/RootNavigator.js';
+import { deleteUnusedPhotos } from './services/accountData.js';
 import { createApi } from './services/api.js';
 import { watchConnection } from './services/connection.js';
 import { startLanguage } from './services/language.js';
@@ -34,7 +37,12 @@ export function createApp(chosenParts) {
   SplashScreen.preventAutoHideAsync();
   watchConnection(parts.apiUrl);
   // A font or a stored session that cannot be read must not hold the app on its splash screen.
-  const launch = Promise.allSettled([loadAsync(FONT_FILES), startLanguage(), session.persist.rehydrate()]);
+  const launch = Promise.allSettled([
+    loadAsync(FONT_FILES),
+    startLanguage(),
+    session.persist.rehydrate(),
+    deleteUnusedPhotos({ storage: AsyncStorage, photoFiles: parts.photoFiles }),
+  ]);
 
   return function App() {
     const [launched, setLaunched] = useState(false);
@@ -65,8 +73,15 @@ function Account() {
     <AccountDataContext value={accountData}>
       <QueryClientProvider client={accountData.queryClient}>
         <RootNavigator signedIn={accountData.userId !== null} onReady={SplashScreen.hide} />
+        {accountData.userId !== null && <PediaSync />}
         <Toast />
       </QueryClientProvider>
     </AccountDataContext>
   );
+}
+
+/** Keeps the stored Pedia current, so that it is readable offline even if its tab was never opened. */
+function PediaSync() {
+  usePediaQuery();
+  return null;
 }

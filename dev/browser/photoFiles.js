@@ -1,8 +1,13 @@
+// Drafts and queued reviews share localStorage's quota of about 5 MB.
+const JPEG_QUALITY = 0.5;
+
+/** A photo is a data URL inside its draft or queued review, so it survives a reload and leaves no file to delete. */
 export const photoFiles = {
-  // A data address outlasts a reload, as a file on a phone would. A blob's does not.
   async save(image, options) {
-    const { base64 } = await image.saveAsync({ ...options, base64: true });
+    const { base64 } = await image.saveAsync({ ...options, compress: JPEG_QUALITY, base64: true });
     return `data:image/jpeg;base64,${base64}`;
   },
-  formPart: async (uri) => (await fetch(uri)).blob(),
+  resolveUri: (uri) => uri,
+  createFormPart: async (uri) => (await fetch(uri)).blob(),
+  deleteWhere() {},
 };

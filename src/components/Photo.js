@@ -3,8 +3,8 @@ import { useParts } from '../utils/parts.js';
 
 /** `photo` is `{ url }`, its path on the server, or `{ uri }`, a file on the phone. It is cropped unless `whole`. */
 export default function Photo({ photo, whole, label = '', ...props }) {
-  const { apiUrl } = useParts();
-  const uri = photo.uri ?? `${apiUrl}${photo.url}${whole ? '' : '/thumbnail'}`;
+  const { apiUrl, photoFiles } = useParts();
+  const uri = photo.uri ? photoFiles.resolveUri(photo.uri) : `${apiUrl}${photo.url}${whole ? '' : '/thumbnail'}`;
 
   return (
     <Image

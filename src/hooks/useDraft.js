@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { useStore } from 'zustand';
 import { useAccountData } from './useAccountData.js';
 
 /**
@@ -19,3 +20,5 @@ export function useDraft(form, name) {
 
   return () => drafts.deleteDraft(name);
 }
+
+export const useHasDraft = (name) => useStore(useAccountData().drafts.store, (drafts) => name in drafts);

@@ -1,30 +1,18 @@
-import { useRef, useState } from 'react';
-import { uploadPhoto } from '../services/photos.js';
-import { useParts } from '../utils/parts.js';
-import { useServices } from './useServices.js';
-import { useWrite } from './useWrite.js';
+import { buildCreateReview, buildEditReview } from '../services/writes.js';
+import { useCityDates } from './useCityDates.js';
+import { useQueuedWrite } from './useOutbox.js';
+import { useGetTodaysVisit } from './useVisits.js';
 
-/** `send` posts a review, or edits the one that `reviewId` names. `progress` is each photo's upload, by its uri. */
+/** Returns `sendReview`, which edits the review of `visit` if it has one, and otherwise posts a review of `place`. */
 export function useSendReview() {
-  const { api } = useServices();
-  const { photoFiles } = useParts();
-  const write = useWrite((request) => request, { quiet: true });
-  const [progress, setProgress] = useState({});
-  const uploaded = useRef({});
+  const { dayOf } = useCityDates();
+  const getTodaysVisit = useGetTodaysVisit();
 
-  async function urlOf({ url, uri }) {
-    const onProgress = (share) => setProgress((shares) => ({ ...shares, [uri]: share }));
-    return url ?? (uploaded.current[uri] ??= await uploadPhoto({ api, photoFiles }, uri, { onProgress }));
+  function buildWrite({ place, visit, ...submission }) {
+    if (visit?.review) return buildEditReview(visit, submission);
+    const writtenAt = new Date().toISOString();
+    return buildCreateReview(visit ?? getTodaysVisit(place), { ...submission, writtenAt, writtenOn: dayOf(writtenAt) });
   }
 
-  async function send({ place, kind, reviewId, values: { photos, ...values } }) {
-    const data = { ...values, photoUrls: photos && (await Promise.all(photos.map(urlOf))) };
-    await write.mutateAsync(
-      reviewId
-        ? { method: 'PATCH', url: `/reviews/${reviewId}`, data }
-        : { url: '/reviews', data: { ...data, kind, restaurantId: place.id } },
-    );
-  }
-
-  return { send, progress };
+  return useQueuedWrite(buildWrite, { quiet: true }).mutateAsync;
 }

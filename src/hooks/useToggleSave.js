@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useWrite } from './useWrite.js';
+import { buildSetSaved } from '../services/writes.js';
+import { useQueuedWrite } from './useOutbox.js';
 
 /** Any cached answer with the place's bookmark changed, or undefined if it does not show that place. */
 function withBookmark(data, { id, saved }) {
@@ -10,24 +11,22 @@ function withBookmark(data, { id, saved }) {
   if (changed?.some(Boolean)) return { ...data, [list]: changed.map((entry, index) => entry ?? data[list][index]) };
 }
 
-/** Gives `toggleSave(place)`. The bookmark changes at once wherever the place shows, and back if that fails. */
+/** Returns `toggleSave(place)`. It updates every cached query optimistically, and rolls back on a refusal. */
 export function useToggleSave() {
   const queryClient = useQueryClient();
 
-  function showEverywhere(bookmark) {
+  function updateCachedBookmark(bookmark) {
     for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
-      // The rest of the answer is no fresher for it.
+      // Preserves the query's staleness, which `setQueryData` would reset.
       const updatedAt = state.isInvalidated ? 1 : state.dataUpdatedAt;
       queryClient.setQueryData(queryKey, withBookmark(state.data, bookmark), { updatedAt });
     }
   }
 
-  const { mutate } = useWrite(({ id, saved }) => ({ method: saved ? 'DELETE' : 'PUT', url: `/me/saved/${id}` }), {
+  const { mutate } = useQueuedWrite((place) => buildSetSaved(place, !place.saved), {
     invalidates: ['/me/saved', '/restaurants/nearby'],
-    // Quick taps reach the server in their order.
-    scope: { id: 'saves' },
-    onMutate: ({ id, saved }) => showEverywhere({ id, saved: !saved }),
-    onError: (error, place) => showEverywhere(place),
+    onMutate: ({ id, saved }) => updateCachedBookmark({ id, saved: !saved }),
+    onError: (error, place) => updateCachedBookmark(place),
   });
   return mutate;
 }

@@ -17,6 +17,7 @@ import SaveButton from '../components/SaveButton.js';
 import Screen from '../components/Screen.js';
 import Segmented from '../components/Segmented.js';
 import WhyThisMatch from '../components/WhyThisMatch.js';
+import LogVisitCard from '../forms/pedia/LogVisitCard.js';
 import { useMatchExplanation } from '../hooks/useMatchExplanation.js';
 import { useOpenedPlace } from '../hooks/useOpenedPlace.js';
 import { useReviewCardProps } from '../hooks/useReviewCardProps.js';
@@ -94,6 +95,7 @@ export default function RestaurantScreen({ navigation, route }) {
             {isFolded && (
               <Button variant="plain" icon="chevron-down" label={t('reviews:showAll')} onPress={() => unfold(kind)} />
             )}
+            <LogVisitCard place={place} />
             <CompareCard
               query={comparison}
               title={t('reviews:compare.title')}

@@ -1,74 +1,108 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import EmptyState from '../components/EmptyState.js';
 import QueryState from '../components/QueryState.js';
 import Screen from '../components/Screen.js';
+import DraftStatus from '../forms/components/DraftStatus.js';
 import FormSubmit from '../forms/components/FormSubmit.js';
 import DetailedReviewForm from '../forms/DetailedReviewForm.js';
 import QuickReviewForm from '../forms/QuickReviewForm.js';
 import { FORM_SCHEMAS, startingValues } from '../forms/reviewValues.js';
 import { useDraft } from '../hooks/useDraft.js';
+import { useUploadProgress } from '../hooks/useOutbox.js';
 import { usePlace } from '../hooks/usePlace.js';
-import { useOwnReview } from '../hooks/useReviews.js';
 import { useSchemaForm } from '../hooks/useSchemaForm.js';
 import { useSendReview } from '../hooks/useSendReview.js';
+import { useVisits } from '../hooks/useVisits.js';
 import { REVIEW_SCREENS } from '../utils/reviews.js';
 import { showToast } from '../utils/toast.js';
 
 const FORMS = { quick: QuickReviewForm, detailed: DetailedReviewForm };
 
-/** Writes a review of the kind that the route is named for, or edits the one in `reviewId`. */
+/**
+ * Posts a review of the route's kind. With `reviewId` or `visitId` it edits that visit's review, or adds one to it.
+ * `draftName` opens the draft of a refused review.
+ */
 export default function ReviewFormScreen({ route }) {
   const { t } = useTranslation();
-  const { restaurantId, reviewId } = route.params;
+  const { restaurantId, reviewId, visitId, draftName, goBackOnSubmit } = route.params;
   const kind = route.name === REVIEW_SCREENS.quick ? 'quick' : 'detailed';
-  const place = usePlace(restaurantId);
-  const review = useOwnReview(reviewId);
-  const title = reviewId ? t('reviews:edit') : t(`reviews:${kind}.title`);
-  const awaited = (reviewId ? [place, review] : [place]).find((query) => !query.data);
+  const needsVisit = Boolean(reviewId ?? visitId);
+  const placeQuery = usePlace(restaurantId);
+  const { query: pediaQuery, visits } = useVisits({ refetchOnMount: needsVisit && 'always' });
+  const visit = visits.find(({ id, review }) => (reviewId ? review?.id === reviewId : id === visitId));
+  const place = visit?.restaurant ?? placeQuery.data;
 
-  if (awaited) {
-    return (
-      <Screen scroll title={title}>
-        <QueryState query={awaited} />
-      </Screen>
+  const renderPlaceholder = (content) => (
+    <Screen scroll title={t(`reviews:${kind}.title`)}>
+      {content}
+    </Screen>
+  );
+
+  if (needsVisit && !visit && !pediaQuery.data) return renderPlaceholder(<QueryState query={pediaQuery} />);
+  if (reviewId && !visit) {
+    const isDeleted = pediaQuery.isSuccess && pediaQuery.fetchStatus === 'idle';
+    return renderPlaceholder(
+      isDeleted ? (
+        <EmptyState icon="comment-off-outline" title={t('reviews:notFound')} />
+      ) : (
+        <QueryState query={pediaQuery} />
+      ),
     );
   }
+  if (!place) return renderPlaceholder(<QueryState query={placeQuery} />);
+
   return (
-    <Editor
-      key={reviewId ?? restaurantId}
-      title={title}
-      kind={review.data?.kind ?? kind}
-      place={place.data}
-      review={review.data}
+    <ReviewEditor
+      key={draftName ?? reviewId ?? visitId ?? restaurantId}
+      defaultKind={kind}
+      place={place}
+      initialVisit={visit}
+      refusedDraftName={draftName}
+      goBackOnSubmit={needsVisit || goBackOnSubmit}
     />
   );
 }
 
-function Editor({ title, kind, place, review }) {
+function ReviewEditor({ defaultKind, place, initialVisit, refusedDraftName, goBackOnSubmit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { send, progress } = useSendReview();
+  const sendReview = useSendReview();
+  const progress = useUploadProgress();
+  // Submitting adds the queued review to the visit, which must not switch this form to editing.
+  const [visit] = useState(initialVisit);
+  const review = visit?.review ?? undefined;
+  const kind = review?.kind ?? defaultKind;
+  const draftName = refusedDraftName ?? `review/${kind}/${visit?.id ?? place.id}`;
   const Form = FORMS[kind];
+
   const form = useSchemaForm(FORM_SCHEMAS[kind], {
     defaultValues: startingValues(kind, review),
     async onSubmit(values) {
-      await send({ place, kind, reviewId: review?.id, values });
+      const { isQueued } = await sendReview({ place, visit, kind, values, draftName });
+      if (isQueued) showToast(t('reviews:queuedToast'), 'warning');
+      else showToast(review ? t('reviews:saved') : t('reviews:posted'));
+
+      // The diner can leave the form during a slow upload.
+      if (!navigation.isFocused()) return;
       discardDraft();
-      showToast(review ? t('reviews:saved') : t('reviews:posted'));
-      if (review) navigation.goBack();
+      if (goBackOnSubmit) navigation.goBack();
       else navigation.popTo('Restaurant', { id: place.id, tab: kind });
     },
   });
-  const discardDraft = useDraft(form, `review/${kind}/${review?.id ?? place.id}`);
+  const discardDraft = useDraft(form, draftName);
 
   return (
     <Screen
       scroll
-      title={title}
+      title={review ? t('reviews:edit') : t(`reviews:${kind}.title`)}
       subtitle={place.name}
+      offlineMessage={t('reviews:offline')}
       footer={<FormSubmit form={form} label={review ? t('reviews:save') : t('reviews:post')} />}
     >
       <Form form={form} progress={progress} />
+      <DraftStatus form={form} draftName={draftName} onDiscard={discardDraft} />
     </Screen>
   );
 }

@@ -1,47 +1,45 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { hydrate, QueryClient } from '@tanstack/react-query';
+import { createCacheStorage, MAX_PARTITION_BYTES } from './cacheStorage.js';
 
-const FRESH_MS = 60_000;
-const RETRIES = 2;
+const STALE_TIME_MS = 60_000;
+const MAX_RETRIES = 2;
+const LAUNCH_PARTITIONS = Object.keys(MAX_PARTITION_BYTES).filter((name) => name !== 'pedia');
 
 /** A query is keyed by the steps of its path, so that `/restaurants/7` also names that place's reviews. */
 export const keyOf = (path, params) => [...path.split('/').filter(Boolean), ...(params ? [params] : [])];
 
-const holdsCoordinates = (query) => query.queryKey.some((step) => step?.lat != null);
+const hasCoordinates = (query) => query.queryKey.some((segment) => segment?.lat != null);
 
-// Judged by its data, not its status: a failed refresh must not cost the diner what was readable before it.
-const isKept = (query) => Boolean(query.meta?.persist) && query.state.data !== undefined && !holdsCoordinates(query);
-
-/** One account's server state. `restored` resolves once what the phone had stored of it is back. */
+/**
+ * One account's server state. Queries with `meta.persist` are stored whenever their data changes. `restored` resolves
+ * when all but the Pedia are back in memory. The Pedia is the largest, so it follows, with `pediaRestored`.
+ */
 export function openCache({ storage, userId }) {
+  const cacheStorage = createCacheStorage({ storage, userId });
   const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { staleTime: FRESH_MS, retry: (failures, error) => !error.isRefusal && failures < RETRIES },
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) => !error.isRefusal && failureCount < MAX_RETRIES,
+      },
       // A write fails at once when offline, rather than waiting unseen.
       mutations: { networkMode: 'always' },
+      hydrate: { queries: { gcTime: Infinity } },
     },
   });
 
-  let isOpen = true;
-  // Writes are throttled, and one that is still waiting must not bring back what signing out erased.
-  const setItem = async (key, value) => isOpen && storage.setItem(key, value);
-
-  const [unsubscribe, restoring] = persistQueryClient({
-    queryClient,
-    persister: createAsyncStoragePersister({ storage: { ...storage, setItem }, key: 'kinbite.cache' }),
-    // What another account stored is erased unread, and signing out counts as a change of account.
-    buster: userId ?? '',
-    maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery: isKept },
-    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (action?.type !== 'success' || !query.meta?.persist || hasCoordinates(query)) return;
+    cacheStorage.writeQuery(query).catch((error) => console.warn(`Failed to store query ${query.queryHash}`, error));
   });
 
-  function close() {
-    isOpen = false;
-    unsubscribe();
+  async function restorePartition(partitionName) {
+    hydrate(queryClient, { queries: await cacheStorage.readPartition(partitionName) });
   }
 
-  // A cache that cannot be read is discarded, and the app starts without it.
-  return { userId, queryClient, restored: restoring.catch(() => {}), close };
+  // The app starts without a partition that it cannot read.
+  const restored = Promise.allSettled([cacheStorage.deleteOtherAccounts(), ...LAUNCH_PARTITIONS.map(restorePartition)]);
+  const pediaRestored = restored.then(() => Promise.allSettled([restorePartition('pedia')]));
+
+  return { queryClient, restored, pediaRestored, close: unsubscribe };
 }

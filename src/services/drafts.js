@@ -1,17 +1,10 @@
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { createStore } from 'zustand/vanilla';
+import { createPersistentStore } from './persistentStore.js';
 
 export const DRAFTS_PREFIX = 'kinbite.drafts.';
 
 /** One account's drafts. The state of `store` maps each draft's name to `{ values?, refusal? }`. */
 export function openDrafts({ storage, userId }) {
-  const store = createStore(
-    persist(() => ({}), {
-      name: `${DRAFTS_PREFIX}${userId}`,
-      storage: createJSONStorage(() => storage),
-      skipHydration: true,
-    }),
-  );
+  const store = createPersistentStore(storage, `${DRAFTS_PREFIX}${userId}`, {});
 
   return {
     store,

@@ -17,21 +17,20 @@ import ReviewContent from './ReviewContent.js';
 export default function ReviewCard({ review, day, isOwn, onToggleLike }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { id, restaurantId, kind, author, similarity, likeCount, edited } = review;
+  const { id, restaurantId, kind, author, similarity, likeCount, edited, isQueued, visitId } = review;
   const color = isOwn ? colors.navy : matchColor(similarity);
   const likesReceived = isOwn && likeCount > 0 && t('reviews:likes', { count: likeCount });
+  const editParams = isQueued ? { restaurantId, visitId } : { restaurantId, reviewId: id };
 
   return (
-    <Card testID="review-card" stripe={color}>
+    <Card testID="review-card" stripe={isQueued ? colors.yellow : color}>
       <Row style={styles.top}>
         <Touchable role="link" onPress={() => navigate('Diner', { id: author.id })} style={styles.author}>
           <Text variant="strong">{author.nickname}</Text>
         </Touchable>
-        {isOwn ? (
-          <Badge label={t('reviews:yours')} />
-        ) : (
-          <Badge color={color} label={t('reviews:likeYou', { percent: similarity })} />
-        )}
+        {isQueued && <Badge color={colors.yellow} label={t('reviews:queued')} />}
+        {isOwn && !isQueued && <Badge label={t('reviews:yours')} />}
+        {!isOwn && <Badge color={color} label={t('reviews:likeYou', { percent: similarity })} />}
       </Row>
       <ReviewContent review={review} />
       <Row gap={0} style={styles.bottom}>
@@ -43,7 +42,7 @@ export default function ReviewCard({ review, day, isOwn, onToggleLike }) {
             icon="pencil-outline"
             size={20}
             label={t('reviews:edit')}
-            onPress={() => navigate(REVIEW_SCREENS[kind], { restaurantId, reviewId: id })}
+            onPress={() => navigate(REVIEW_SCREENS[kind], editParams)}
           />
         ) : (
           <>
