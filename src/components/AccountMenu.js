@@ -10,6 +10,9 @@ export default function AccountMenu({ me }) {
 
   return (
     <Card stripe={me?.deletionRequestedAt && colors.coral}>
+      {me?.profile && (
+        <ListRow icon="tune-variant" label={t('taste:title')} onPress={() => navigation.navigate('TasteProfile')} />
+      )}
       {me?.role === 'moderator' && (
         <ListRow
           icon="shield-account-outline"

@@ -1,4 +1,6 @@
+import EditTasteScreen from '../screens/EditTasteScreen.js';
 import PediaScreen from '../screens/PediaScreen.js';
+import TasteProfileScreen from '../screens/TasteProfileScreen.js';
 
 export default [
   {
@@ -7,4 +9,6 @@ export default [
     component: PediaScreen,
     tab: { icon: 'book-open-variant', labelKey: 'common:tabs.pedia' },
   },
+  { name: 'TasteProfile', path: 'taste', component: TasteProfileScreen },
+  { name: 'EditTaste', path: 'taste/edit', component: EditTasteScreen },
 ];
