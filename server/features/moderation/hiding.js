@@ -1,5 +1,6 @@
+import { Refusal } from '../../http/refusal.js';
 import { relearn } from '../taste/relearn.js';
-import { replaceNickname, setMessageHidden, setRequestHidden, setReviewHidden } from './queries.js';
+import { isNicknameHidden, replaceNickname, setMessageHidden, setRequestHidden, setReviewHidden } from './queries.js';
 
 const neutralNickname = (userId) => `diner-${userId.slice(0, 6)}`;
 
@@ -21,3 +22,8 @@ const SET_HIDDEN = {
 
 /** Hides a target or shows it again. Of a diner, it is the nickname that is hidden. Hold the author's lock. */
 export const setHidden = (tx, target, hidden) => SET_HIDDEN[target.targetType](tx, target, hidden);
+
+/** Keeps a profile edit from restoring a nickname that a moderator hid. */
+export async function refuseHiddenNickname(tx, userId, nickname) {
+  if (await isNicknameHidden(tx, userId, nickname)) throw new Refusal('moderation:nickname_hidden');
+}

@@ -15,6 +15,13 @@ export const setMessageHidden = (tx, id, hidden) =>
 export const replaceNickname = (tx, userId, { from, to }) =>
   tx.run(sql`UPDATE users SET nickname = ${to} WHERE id = ${userId} AND nickname = ${from}`);
 
+export const isNicknameHidden = (db, userId, nickname) =>
+  db.value(sql`
+    SELECT EXISTS (
+      SELECT FROM moderation_actions a
+      WHERE author_id = ${userId} AND target_type = 'user' AND action = 'hide' AND text = ${nickname}
+        AND NOT EXISTS (SELECT FROM moderation_actions WHERE undoes_id = a.id))`);
+
 export const setBanned = (tx, userId, banned) => tx.run(sql`UPDATE users SET banned = ${banned} WHERE id = ${userId}`);
 
 export const insertAction = (
