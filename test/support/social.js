@@ -1,3 +1,4 @@
+import { SignJWT } from 'jose';
 import { startIdentityProvider } from '../../dev/server/identityProvider.js';
 import { freePort } from '../../dev/server/ports.js';
 import { appointTestModerator } from '../../dev/server/testLogins.js';
@@ -11,3 +12,13 @@ export async function startKinbiteWithProvider(settings) {
   await appointTestModerator(kinbite.server);
   return { ...kinbite, provider, stop: () => Promise.all([kinbite.stop(), provider.close()]) };
 }
+
+/** Returns a valid ID token of the local identity provider, with the given claims. */
+export const signIdToken = ({ entry, signingKey }, claims) =>
+  new SignJWT(claims)
+    .setProtectedHeader({ alg: 'ES256' })
+    .setIssuer(entry.issuer)
+    .setAudience(entry.clientId)
+    .setIssuedAt()
+    .setExpirationTime('1 hour')
+    .sign(signingKey);

@@ -18,4 +18,15 @@ export const EXPORT_SECTIONS = {
   chatMessages: { table: 'chat_messages', owner: 'sender_id' },
   blocks: { table: 'blocks', owner: 'blocker_id' },
   reports: { table: 'reports', owner: 'reporter_id', columns: 'target_type, target_id, reason, status, created_at' },
+  suggestions: {
+    table: 'suggestions',
+    owner: 'user_id',
+    columns: 'kind, restaurant_id, changes, note, status, created_at',
+  },
+  // `moderator_id` and `reason` are omitted, because they can identify the moderator or a reporter.
+  moderationActions: {
+    table: 'moderation_actions',
+    owner: 'author_id',
+    columns: 'action, target_type, target_id, text, created_at',
+  },
 };
