@@ -8,10 +8,11 @@ export const useSuggest = () =>
 
 export const useSuggestionQueue = () => usePagedQuery('/moderation/suggestions');
 
-export function useDecideSuggestion() {
+export function useDecideSuggestion({ onError }) {
   const { t } = useTranslation();
 
   return useWrite(({ id, status }) => ({ method: 'PATCH', url: `/moderation/suggestions/${id}`, data: { status } }), {
     onSuccess: ({ status }) => showToast(t(`suggestions:decided.${status}`)),
+    onError,
   });
 }

@@ -1,1 +1,3 @@
-export default [];
+import SuggestPlaceScreen from '../screens/SuggestPlaceScreen.js';
+
+export default [{ name: 'SuggestPlace', path: 'suggest', component: SuggestPlaceScreen }];

@@ -5,9 +5,10 @@ import Screen from '../components/Screen.js';
 import Segmented from '../components/Segmented.js';
 import ModerationLog from '../forms/moderation/ModerationLog.js';
 import ReportQueue from '../forms/moderation/ReportQueue.js';
+import SuggestionQueue from '../forms/moderation/SuggestionQueue.js';
 import { useMe } from '../hooks/useMe.js';
 
-const LISTS = { reports: ReportQueue, log: ModerationLog };
+const LISTS = { reports: ReportQueue, places: SuggestionQueue, log: ModerationLog };
 const TABS = Object.keys(LISTS);
 
 export default function ModerationScreen({ navigation, route }) {
