@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import sql from 'sql-template-tag';
 import { MIDDLE_TASTE, newDiner } from '../../support/diners.js';
-import { expectedOfPlace, expectedWeight, readRawReviews } from '../../support/recomputation.js';
+import { computeExpectedWeight, expectedOfPlace, readRawReviews } from '../../support/recomputation.js';
 import { tableForTwo } from '../../support/tables.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { startMessageWriter, startReviewWriter } from './writers.js';
@@ -66,7 +66,7 @@ export async function startWorkload(cluster, { tableCount }) {
     for (const diner of diners) {
       const { categoryWeights } = (await diner.get('/me')).profile;
       for (const [category, weight] of Object.entries(categoryWeights)) {
-        assert.equal(weight, expectedWeight(rawReviews, diner, category), category);
+        assert.equal(weight, computeExpectedWeight(rawReviews, diner, category), category);
       }
     }
   }
