@@ -38,3 +38,13 @@ export function useReviews(restaurantId, params) {
 }
 
 export const useComparison = (restaurantId) => useApiQuery(`/restaurants/${restaurantId}/compare`, { persist: true });
+
+/** Returns `countReviews(kind)` for `place`, including queued reviews. It returns undefined until `place` is fetched. */
+export function useCountReviews(place) {
+  const writes = useQueuedWrites().filter(
+    ({ type, restaurant }) => type === 'createReview' && restaurant.id === place?.id,
+  );
+
+  return (kind) =>
+    place.reviewCounts && place.reviewCounts[kind] + writes.filter(({ visit }) => visit.review.kind === kind).length;
+}

@@ -21,7 +21,7 @@ import LogVisitCard from '../forms/pedia/LogVisitCard.js';
 import { useMatchExplanation } from '../hooks/useMatchExplanation.js';
 import { useOpenedPlace } from '../hooks/useOpenedPlace.js';
 import { useReviewCardProps } from '../hooks/useReviewCardProps.js';
-import { useComparison, useReviews } from '../hooks/useReviews.js';
+import { useComparison, useCountReviews, useReviews } from '../hooks/useReviews.js';
 import { useToggleSave } from '../hooks/useToggleSave.js';
 import { joinFacts } from '../utils/format.js';
 
@@ -41,6 +41,7 @@ export default function RestaurantScreen({ navigation, route }) {
   const cardProps = useReviewCardProps();
   const toggleSave = useToggleSave();
   const place = opened.data;
+  const countReviews = useCountReviews(place);
 
   if (!place) {
     return (
@@ -53,7 +54,7 @@ export default function RestaurantScreen({ navigation, route }) {
   const isFolded = unfoldedKind !== kind && reviews.items.length > FIRST_REVIEWS;
   const tabs = REVIEW_KINDS.map((value) => ({
     value,
-    label: t(`reviews:${value}.tab`, { total: place.reviewCounts?.[value] ?? '' }),
+    label: t(`reviews:${value}.tab`, { total: countReviews(value) ?? '' }),
   }));
 
   return (

@@ -32,6 +32,7 @@ test('acceptance 9: Offline review', async ({ kinbite, openApp }) => {
   await fillQuickReview(page, 'Fiery stew, huge portions');
   await button(page, 'Post review').click();
   await expect(getVisibleCards(page, 'review-card')).toHaveText([/Queued.*Fiery stew/]);
+  await expect(tab(page, 'Quick 1')).toBeVisible();
   await button(page, 'Back').click();
   await tab(page, 'Pedia').click();
   await expect(getVisibleCards(page, 'visit-card')).toHaveText([/Queued.*Fiery stew/]);
