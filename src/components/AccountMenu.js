@@ -21,6 +21,11 @@ export default function AccountMenu({ me }) {
         />
       )}
       <ListRow
+        icon="store-plus-outline"
+        label={t('suggestions:add')}
+        onPress={() => navigation.navigate('SuggestPlace')}
+      />
+      <ListRow
         icon="cog-outline"
         label={t('settings:title')}
         detail={me?.deletionRequestedAt && t('settings:deletion.pending')}
