@@ -58,10 +58,15 @@ function MapContent({ params, setParams, favourites }) {
   const { query, places, circle, fitPoints } = useMapPlaces({ centre, radiusKm, category, showsSaved });
 
   const count = places.length;
+  const nearbyPartial =
+    radiusKm > RADIUS_KM.min ? t('map:status.partial', { count }) : t('map:status.partialAtMinRadius', { count });
   const texts = showsSaved
     ? { title: t('search:saved.title'), empty: t('map:saved.empty'), partial: t('map:saved.partial', { count }) }
-    : { title: t('map:title'), empty: t('map:status.empty'), partial: t('map:status.partial', { count }) };
+    : { title: t('map:title'), empty: t('map:status.empty'), partial: nearbyPartial };
   const pinStatus = <PinStatus query={query} count={count} emptyMessage={texts.empty} partialMessage={texts.partial} />;
+  const positionBanner = !showsSaved && centreName && (
+    <PositionBanner status={status} cityName={city.name} showing={centreName} onRetry={resetCentre} />
+  );
   const renderCard = (place) => (
     <PlaceCard place={place} distance={position && distanceMetres(position, place)} onToggleSave={toggleSave} />
   );
@@ -89,14 +94,13 @@ function MapContent({ params, setParams, favourites }) {
     >
       <View style={styles.bar}>
         <CategoryChips value={category} onChange={(value) => setParams({ category: value })} favourites={favourites} />
-        {!showsSaved && (
-          <PositionBanner status={status} cityName={city.name} showing={centreName} onRetry={resetCentre} />
-        )}
+        {isList && positionBanner}
       </View>
       {isList ? (
         <PagedList
           query={query}
           items={places}
+          onEndReached={null}
           header={count > 0 && !query.isError && pinStatus}
           renderItem={({ item }) => renderCard(item)}
           empty={{ icon: 'map-search-outline', title: texts.empty }}
@@ -109,6 +113,7 @@ function MapContent({ params, setParams, favourites }) {
           circle={circle}
           position={position}
           places={places}
+          banner={positionBanner}
           status={pinStatus}
           renderCard={renderCard}
           onSearchHere={showsSaved ? undefined : setCentre}

@@ -4,6 +4,17 @@ import { createTileLayer, hasClass, interpolateByZoom, MAJOR_ROAD_CLASSES } from
 
 const MEDIUM_ROAD_CLASSES = ['secondary', 'tertiary'];
 const IS_MINOR_ROAD = ['!', hasClass([...MAJOR_ROAD_CLASSES, ...MEDIUM_ROAD_CLASSES])];
+const TEXT_ANCHORS = [
+  'center',
+  'top',
+  'bottom',
+  'left',
+  'right',
+  'top-left',
+  'top-right',
+  'bottom-left',
+  'bottom-right',
+];
 const IS_STATION = hasClass(['railway', 'station', 'bus']);
 
 const createLabelLayer = (
@@ -20,8 +31,8 @@ const createLabelLayer = (
 
 const createRoadLabelLayer = (id, options) =>
   createLabelLayer(id, 'transportation_name', {
-    size: interpolateByZoom({ 13: 10.5, 18: 14 }),
-    layout: { 'symbol-placement': 'line', 'symbol-spacing': 130, 'text-padding': 1 },
+    size: interpolateByZoom({ 13: 10, 15: 11.5, 18: 14 }),
+    layout: { 'symbol-placement': 'line', 'symbol-spacing': 110, 'text-padding': 3 },
     ...options,
   });
 
@@ -32,7 +43,7 @@ export const LABEL_LAYERS = [
     color: colors.navy,
     filter: ['==', ['geometry-type'], 'Point'],
   }),
-  createRoadLabelLayer('minor-road-name', { filter: IS_MINOR_ROAD, minzoom: 14 }),
+  createRoadLabelLayer('minor-road-name', { filter: IS_MINOR_ROAD, minzoom: 13 }),
   createLabelLayer('landmark', 'poi', {
     size: 11,
     color: colors.deepTeal,
@@ -45,7 +56,8 @@ export const LABEL_LAYERS = [
   createLabelLayer('neighbourhood', 'place', {
     size: 12,
     filter: hasClass(['neighbourhood', 'quarter', 'village', 'hamlet']),
-    minzoom: 13,
+    layout: { 'text-padding': 12 },
+    minzoom: 10.5,
   }),
   createLabelLayer('station', 'poi', { size: 12, color: colors.deepTeal, font: MAP_FONTS.bold, filter: IS_STATION }),
   createLabelLayer('district', 'place', {
@@ -53,7 +65,12 @@ export const LABEL_LAYERS = [
     color: colors.navy,
     font: MAP_FONTS.bold,
     filter: hasClass(['suburb', 'borough', 'district', 'town']),
-    layout: { 'text-padding': 6, 'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'] },
+    // The alternative anchors move the label aside when a pin covers its position.
+    layout: {
+      'text-variable-anchor': TEXT_ANCHORS,
+      'text-radial-offset': interpolateByZoom({ 11: 0, 13: 2 }),
+      'text-max-width': 5,
+    },
     maxzoom: 16,
   }),
   createLabelLayer('city', 'place', {

@@ -31,7 +31,8 @@ export function useMapCamera(points) {
   return {
     target: state.target,
     view: state.view,
-    isPanned: Boolean(state.view) && isPannedFrom(state.fittedView, state.view),
+    // Measured from `target`, so that only the diner's own pan counts.
+    isPanned: Boolean(state.view) && isPannedFrom(state.target, state.view),
     onLayout({ nativeEvent: { layout } }) {
       // An inactive screen can report a zero size.
       if (layout.height > 0) setSize(layout);
