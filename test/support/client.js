@@ -14,6 +14,7 @@ export function apiClient(url, session = {}) {
     const isJson = body !== undefined && !(body instanceof FormData || body instanceof Uint8Array);
     const response = await fetch(new URL(path, url), {
       method,
+      redirect: 'manual',
       body: isJson ? JSON.stringify(body) : body,
       headers: {
         ...(isJson && { 'content-type': 'application/json' }),
