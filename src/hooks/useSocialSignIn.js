@@ -1,20 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
-import { askProvider } from '../services/socialSignIn.js';
+import { requestAuthorizationCode } from '../services/socialSignIn.js';
 import { useParts } from '../utils/parts.js';
 import { useApiQuery } from './useApiQuery.js';
 import { useSignIn } from './useSignIn.js';
 
 export const useProviders = () => useApiQuery('/auth/providers').data?.items ?? [];
 
-/** Takes a provider's id. */
+/** A mutation whose variable is a provider id. */
 export function useSocialSignIn() {
   const { apiUrl } = useParts();
   const signIn = useSignIn('/auth/social');
 
   return useMutation({
     async mutationFn(providerId) {
-      const proof = await askProvider(apiUrl, providerId);
-      if (proof) await signIn.mutateAsync(proof);
+      const credentials = await requestAuthorizationCode(apiUrl, providerId);
+      if (credentials) await signIn.mutateAsync(credentials);
     },
   });
 }

@@ -1,22 +1,22 @@
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import i18next from 'i18next';
 
-// In a browser the answer opens the app again in a pop-up, which passes it back from here.
-maybeCompleteAuthSession();
+function throwSignInError(cause) {
+  throw new Error(i18next.t('settings:social.failed'), { cause });
+}
 
 /**
- * Takes the diner to a provider by way of our server, which knows its address and secret. Gives the body for
- * `POST /auth/social`, or null when the diner turned back.
+ * Runs the authorization code flow with PKCE in the system browser. The server at `apiUrl` redirects to the provider,
+ * since it holds the client id and secret. Returns the body for `POST /auth/social`, or null if the diner cancelled.
  */
-export async function askProvider(apiUrl, providerId) {
+export async function requestAuthorizationCode(apiUrl, providerId) {
   const request = new AuthRequest({ clientId: 'app', redirectUri: makeRedirectUri({ path: 'social-return' }) });
-  const { type, params } = await request.promptAsync({
-    authorizationEndpoint: `${apiUrl}/auth/social/${providerId}/start`,
-  });
+  const authorizationEndpoint = `${apiUrl}/auth/social/${providerId}/start`;
+  // `promptAsync` rejects with an untranslated native error when the phone cannot open a browser.
+  const { type, params, error } = await request.promptAsync({ authorizationEndpoint }).catch(throwSignInError);
 
-  // The code goes to the provider that answered, so that one provider cannot obtain another's.
+  // `params.provider` names the provider that issued the code, so the code is never sent to a different one.
   if (type === 'success') return { provider: params.provider, code: params.code, codeVerifier: request.codeVerifier };
-  if (type === 'error' && params.error !== 'access_denied') throw new Error(i18next.t('settings:social.failed'));
+  if (type === 'error' && params.error !== 'access_denied') throwSignInError(error);
   return null;
 }
