@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { banAccount } from '../support/accounts.js';
 import { lastSignInMail } from '../support/diners.js';
 import { button, field, heading, tab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
@@ -81,4 +82,32 @@ test('a banned diner is signed out with a notice, in the phone’s language', as
 
   await expect(field(page, '이메일')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText(/[가-힣].*hello@kinbite\.example/);
+});
+
+test('a banned diner who signs in again gets the notice', async ({ kinbite, openApp }) => {
+  const diner = await kinbite.newDiner();
+  await banAccount(await kinbite.newModerator(), diner);
+  await kinbite.guest.post('/auth/magic', { email: diner.email });
+  const page = await openApp(`/sign-in?token=${lastSignInMail(kinbite.inbox, diner.email).token}`);
+
+  await button(page, 'Sign in').click();
+
+  await expect(page.getByRole('alert')).toContainText(/banned.*hello@kinbite\.example/);
+});
+
+test('Sign-in shows no provider button when the server has no provider', async ({ openApp }) => {
+  const page = await openApp('/');
+
+  await Promise.all([page.waitForResponse('**/auth/providers'), page.reload()]);
+
+  await expect(page.getByRole('button')).toHaveText(['Send me a sign-in link', 'About and privacy']);
+});
+
+test('the privacy notice opens without a session', async ({ openApp }) => {
+  const page = await openApp('/');
+
+  await button(page, 'About and privacy').click();
+
+  await expect(heading(page, 'What we keep')).toBeVisible();
+  await expect(page.getByText('hello@kinbite.example')).toBeVisible();
 });
