@@ -6,7 +6,7 @@ import { useWrite } from './useWrite.js';
 export const useSuggest = () =>
   useWrite((data) => ({ url: '/suggestions', data }), { invalidates: ['/moderation'], quiet: true });
 
-export const useSuggestionQueue = () => usePagedQuery('/moderation/suggestions');
+export const useSuggestionQueue = () => usePagedQuery('/moderation/suggestions', { staleTime: 0 });
 
 export function useDecideSuggestion({ onError }) {
   const { t } = useTranslation();
