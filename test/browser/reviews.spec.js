@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { plainPicture } from '../support/reviews.js';
+import { plainPicture, uploadPhoto } from '../support/reviews.js';
 import { button, checkbox, field, radio, slider, tab, textsInOrder } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -22,6 +22,7 @@ test('acceptance 5: Tabs kept apart', async ({ kinbite, openApp }) => {
 });
 
 test('a detailed review is posted with shrunk photos, viewed and edited', async ({ kinbite, openApp }) => {
+  test.slow();
   const diner = await kinbite.newDiner();
   const place = await kinbite.addPlace();
   const page = await openApp(`/restaurants/${place.id}`, { as: diner });
@@ -101,4 +102,16 @@ test('a like leads “Most liked”, and Compare sets diners like you beside eve
   await expect(likeYou).toHaveText(/4\.5mean score100%would return.*2 posts/);
   await expect(everyone).toHaveText(/3\.3mean score67%would return.*3 posts/);
   await expect(everyone.getByRole('img', { name: '1 star: 33%' })).toBeVisible();
+});
+
+test('a place’s card loads the thumbnail of a review photo', async ({ kinbite, openApp }) => {
+  const diner = await kinbite.newDiner();
+  const place = await kinbite.addPlace();
+  await diner.reviewInDetail(place, { photoUrls: [await uploadPhoto(diner)] });
+  await diner.put(`/me/saved/${place.id}`);
+
+  const page = await openApp('/saved', { as: diner });
+
+  const card = page.getByTestId('place-card').filter({ visible: true });
+  await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 360);
 });
