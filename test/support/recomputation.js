@@ -1,10 +1,11 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 
 // The rules worked out the slow way, from what diners wrote. Nothing here reads a stored total or the product's code.
 
 const AXES = ['sweetSalty', 'spicySalty', 'moist'];
 
-export const readRawReviews = (db) =>
+/** Reads all reviews, or only those of the places `restaurantIds`. */
+export const readRawReviews = (db, restaurantIds) =>
   db.rows(sql`
     SELECT v.id, v.user_id, v.restaurant_id, r.category, v.kind, v.revisit, v.taste_score, v.company, v.status,
            v.sweet_salty, v.spicy_salty, v.moist, ARRAY[p.sweet_salty, p.spicy_salty, p.moist]::int[] AS author_axes,
@@ -13,6 +14,7 @@ export const readRawReviews = (db) =>
             WHERE review_id = v.id AND NOT liker.banned AND liker.deletion_requested_at IS NULL) AS like_count
     FROM reviews v JOIN taste_profiles p USING (user_id)
     JOIN users u ON u.id = v.user_id JOIN restaurants r ON r.id = v.restaurant_id
+    ${restaurantIds ? sql`WHERE v.restaurant_id = ANY (${restaurantIds})` : empty}
     ORDER BY v.created_at, v.id`);
 
 const countOf = (reviews, field, value) => reviews.filter((review) => review[field] === value).length;
