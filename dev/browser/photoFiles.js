@@ -8,6 +8,10 @@ export const photoFiles = {
     return `data:image/jpeg;base64,${base64}`;
   },
   resolveUri: (uri) => uri,
-  createFormPart: async (uri) => (await fetch(uri)).blob(),
+  // `fetch(uri)` fails when a reload aborts it, and the outbox would treat the photo as missing.
+  createFormPart(uri) {
+    const bytes = Uint8Array.from(atob(uri.split(',')[1]), (character) => character.charCodeAt(0));
+    return new Blob([bytes], { type: 'image/jpeg' });
+  },
   deleteWhere() {},
 };

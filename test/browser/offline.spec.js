@@ -15,15 +15,14 @@ async function openPlaceOffline({ kinbite, openApp }) {
   return { diner, place, page };
 }
 
-/** Cold-starts the app at `path` while offline. The test serves the bundle, which a phone has installed. */
-async function restartOffline(page, path) {
-  const { origin } = new URL(page.url());
-  await page.route(`${origin}/**`, async (route) => {
-    const response = await fetch(route.request().url());
-    const body = Buffer.from(await response.arrayBuffer());
-    await route.fulfill({ contentType: response.headers.get('content-type'), body });
-  });
+/** Cold-starts the app at `path` with the API unreachable. The browser is online only to load the bundle. */
+async function restartOffline(page, kinbite, path) {
+  await page.route(`${kinbite.url}/**`, (route) => route.abort('internetdisconnected'));
+  await page.context().setOffline(false);
   await page.goto(path);
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await page.context().setOffline(true);
+  await page.unrouteAll();
 }
 
 test('acceptance 9: Offline review', async ({ kinbite, openApp }) => {
@@ -56,10 +55,10 @@ test('a detailed review keeps its photo through restarts, as a draft and when qu
   await chooser.setFiles({ name: 'stew.png', mimeType: 'image/png', buffer: await plainPicture(80).png().toBuffer() });
   await expect(photo).toBeVisible();
 
-  await restartOffline(page, page.url());
+  await restartOffline(page, kinbite, page.url());
   await button(page, 'Post review').click();
   await expect(getVisibleCards(page, 'review-card')).toContainText('Queued');
-  await restartOffline(page, '/pedia');
+  await restartOffline(page, kinbite, '/pedia');
   await expect(photo).toHaveJSProperty('naturalWidth', 80);
 
   await page.context().setOffline(false);
@@ -111,7 +110,7 @@ test('recommendations, an opened place and the Pedia are readable after an offli
   await expect(getVisibleCards(page, 'place-card').first()).toBeVisible();
   await page.context().setOffline(true);
 
-  await restartOffline(page, '/');
+  await restartOffline(page, kinbite, '/');
 
   await expect(getVisibleCards(page, 'place-card').first()).toContainText('% match');
   await tab(page, 'Pedia').click();
@@ -124,7 +123,7 @@ test('signing out warns of queued writes', async ({ kinbite, openApp }) => {
   const { page } = await openPlaceOffline({ kinbite, openApp });
   await button(page, 'I ate here').click();
   await expect(page.getByText('1 visit')).toBeVisible();
-  await restartOffline(page, '/settings');
+  await restartOffline(page, kinbite, '/settings');
 
   await button(page, 'Sign out').click();
 
