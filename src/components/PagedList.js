@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { isValidElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ function spanRow(layout, item, index, columns) {
 export default function PagedList({ query, items = query.items, renderItem, header, footer, empty, ...props }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const isFocused = useIsFocused();
 
   const failure = (retry) => (
     <Banner
@@ -59,7 +61,8 @@ export default function PagedList({ query, items = query.items, renderItem, head
           {footer}
         </View>
       }
-      onEndReached={query.loadMore}
+      // Rows of a covered screen can measure zero height, so its list would reach the end after every page.
+      onEndReached={isFocused ? query.loadMore : undefined}
       onEndReachedThreshold={1}
       onRefresh={query.refresh}
       refreshing={query.isRefreshing}
