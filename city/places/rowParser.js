@@ -1,13 +1,13 @@
 import { hash } from 'node:crypto';
 import { isWithin } from '@kinbite/rules/geo';
 import { keysOf } from '@kinbite/server/features/catalogue/identity.js';
+import { getAddressAndArea } from './address.js';
 import { findColumns, requireColumns } from './columns.js';
 import { createFieldParser } from './fields.js';
 import { foodOf } from './food.js';
 import { createGarbledTextError, isGarbled } from './garbled.js';
 import { impliedCrs, isDegrees, isProjectedCrs, parseCoordinate, unprojector } from './position.js';
 import { isClosed, isOtherTrade } from './trades.js';
-import { whereaboutsOf } from './whereabouts.js';
 
 const OSM_ID = /^(node|way|relation)\/\d+$/;
 const NONZERO_DIGIT = /[1-9]/;
@@ -66,7 +66,7 @@ export function createRowParser(table, options) {
     if (problem?.reason === 'otherTrade') return { problem };
 
     // A skipped row still needs its identity, to be matched to a stored place.
-    const { address, area } = whereaboutsOf(fields, { nearby: position && surroundings?.(position), numberFirst });
+    const { address, area } = getAddressAndArea(fields, { nearby: position && surroundings?.(position), numberFirst });
     const { category, menuKeywords } = problem ? {} : foodOf(fields);
     const { lat, lng } = position ?? {};
     const place = { sourceId: fields.id[0], name: nameOf(fields), category, menuKeywords, address, area, lat, lng };

@@ -53,6 +53,18 @@ for (const [name, content] of Object.entries(FILE_VARIANTS)) {
   });
 }
 
+test('the district in the address takes priority over the district column', async () => {
+  const lines = ['업소명,구,주소,lat,lng', '할매국밥,중구,서울특별시 중랑구 면목동 1번지,37.58,127.08'];
+  const [place] = await parseFile('districts.csv', lines);
+  assert.equal(place.area, '중랑구 면목동');
+});
+
+test('the district column is used when the address names no district', async () => {
+  const lines = ['업소명,구,주소,lat,lng', '할매국밥,마포구,동교로 10 시장 입구 1층,37.56,126.92'];
+  const [place] = await parseFile('districts.csv', lines);
+  assert.equal(place.area, '마포구');
+});
+
 test('--column maps an unknown heading to a field', async () => {
   const places = await parseFile('custom.csv', CSV.replace('사업장명', '간판'), { column: { name: '간판' } });
   assert.deepEqual(places, expectedPlaces);

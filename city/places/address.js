@@ -1,12 +1,14 @@
-const GU = /(?:^|\s)([가-힣]{1,4}[구군])(?=\s)/;
+// The gu is among the first three words of an address.
+const GU = /^(?:\S+\s){0,2}?([가-힣]{1,4}[구군])(?=\s)/;
 // The dong follows the gu in a lot address, and stands in brackets after a road address.
 const DONG = /(?:[구군시]\s|\()([가-힣]{1,5}\d?(?:동|[동로]\d가|읍|면))(?=[\s,)]|$)/;
 
 const firstMatch = (pattern, texts) => texts.map((text) => pattern.exec(text)?.[1]).find(Boolean);
 const joined = (parts) => parts.filter(Boolean).join(' ') || null;
 
-const koreanArea = ({ gu, dong, address }) =>
-  joined([gu[0] ?? firstMatch(GU, address), dong[0] ?? firstMatch(DONG, address)]);
+// The address takes priority over the `gu` column, which is mislabelled for whole districts in some files.
+const getKoreanArea = ({ gu, dong, address }) =>
+  joined([firstMatch(GU, address) ?? gu[0], dong[0] ?? firstMatch(DONG, address)]);
 
 function streetAddress(fields, nearby, numberFirst) {
   const street = fields.street[0] ?? nearby.street;
@@ -16,10 +18,10 @@ function streetAddress(fields, nearby, numberFirst) {
   return joined(numberFirst ? [number, street] : [street, number]);
 }
 
-/** A place's address and area, from its own row or else from what lies `nearby` in the same file. */
-export function whereaboutsOf(fields, { nearby = {}, numberFirst }) {
+/** Returns a place's address and area from `fields`, falling back on the `nearby` features of the same file. */
+export function getAddressAndArea(fields, { nearby = {}, numberFirst }) {
   return {
     address: fields.address[0] ?? streetAddress(fields, nearby, numberFirst),
-    area: fields.area[0] ?? koreanArea(fields) ?? nearby.area ?? null,
+    area: fields.area[0] ?? getKoreanArea(fields) ?? nearby.area ?? null,
   };
 }
