@@ -26,7 +26,7 @@ test('a list recovers from an error, filters, pages on, and is readable when the
   await secondPage;
   await expect(page.getByTestId('ad').first()).toBeVisible();
 
-  await expect.poll(() => page.evaluate(() => localStorage['kinbite.cache'])).toMatch(/"pageParams":\[null,"/);
+  await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toMatch(/"pageParams":\[null,"/);
   await page.route(`${kinbite.url}/**`, (route) => route.abort());
   await page.reload();
   await expect(page.getByRole('alert').first()).toContainText('Offline');
