@@ -77,7 +77,7 @@ function Results({ query, chosenTab, onTab }) {
           (correctedTo && <Banner icon="spellcheck" message={t('search:corrected', { query, correctedTo })} />)
         }
         renderItem={({ item }) => <PlaceCard place={item} note={noteOn(item)} onToggleSave={toggleSave} />}
-        empty={<NoPlacesFound query={query} tabs={tabs} onTab={onTab} />}
+        empty={<NoPlacesFound query={correctedTo ?? query} tabs={tabs} onTab={onTab} />}
       />
     </>
   );
