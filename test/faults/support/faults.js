@@ -28,12 +28,6 @@ async function postReviewWithPause({ db }, { diner, restaurant }, callback) {
   return response;
 }
 
-const getHealthStatus = (server) =>
-  server.guest.try.get('/health').then(
-    ({ status }) => status,
-    () => null,
-  );
-
 async function killServerDuringWrite(cluster, { observer, restaurants }) {
   const [server] = cluster.servers;
   const write = { diner: observer, restaurant: restaurants.at(-1) };
@@ -52,7 +46,7 @@ async function terminateServerDuringWrite(cluster, { observer, restaurants }) {
 
   const response = await postReviewWithPause(cluster, write, async () => {
     exited = server.stop('SIGTERM');
-    await waitUntil(async () => (await getHealthStatus(server)) !== 200);
+    await waitUntil(async () => (await server.getHealthStatus()) !== 200);
   });
 
   assert.equal(response?.status, 201);

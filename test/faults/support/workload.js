@@ -21,7 +21,7 @@ const collectIds = (writers) => writers.flatMap((writer) => writer.acknowledgedI
 /** Starts diners who review the same restaurants and chat continuously, and records every acknowledged write. */
 export async function startWorkload(cluster, { tableCount }) {
   const { db } = cluster;
-  const restaurants = await db.rows(sql`SELECT id, category FROM restaurants ORDER BY id LIMIT 500`);
+  const restaurants = await db.rows(sql`SELECT id, category FROM restaurants WHERE listed ORDER BY id LIMIT 500`);
   const participants = (
     await Promise.all(Array.from({ length: tableCount }, () => createParticipants(cluster, restaurants[0])))
   ).flat();
@@ -55,10 +55,10 @@ export async function startWorkload(cluster, { tableCount }) {
 
   async function assertAggregatesMatchRecomputation() {
     const reviewedCount = Math.max(...reviewWriters.map((writer) => writer.acknowledgedIds.length));
-    const reviewed = restaurants.slice(0, reviewedCount);
-    const rawReviews = await readRawReviews(db);
+    const reviewedIds = restaurants.slice(0, reviewedCount).map(({ id }) => id);
+    const rawReviews = await readRawReviews(db, reviewedIds);
 
-    for (const { id } of reviewed) {
+    for (const id of reviewedIds) {
       const expected = expectedOfPlace(rawReviews, id, MIDDLE_TASTE);
       const { tasteAvg, summary } = await diners[0].get(`/restaurants/${id}`);
       assert.deepEqual({ tasteAvg, summary }, { tasteAvg: expected.tasteAvg, summary: expected.summary });

@@ -1,4 +1,4 @@
-// Preloaded into a server process by serverProcess.js. It samples RSS, because on Linux `resourceUsage().maxRSS`
+// Preloaded into a server process by restartableServer.js. It samples RSS, because on Linux `resourceUsage().maxRSS`
 // starts from the parent's value.
 const SAMPLE_INTERVAL_MS = 100;
 
