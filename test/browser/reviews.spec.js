@@ -22,7 +22,6 @@ test('acceptance 5: Tabs kept apart', async ({ kinbite, openApp }) => {
 });
 
 test('a detailed review is posted with shrunk photos, viewed and edited', async ({ kinbite, openApp }) => {
-  test.slow();
   const diner = await kinbite.newDiner();
   const place = await kinbite.addPlace();
   const page = await openApp(`/restaurants/${place.id}`, { as: diner });
