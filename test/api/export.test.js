@@ -5,7 +5,7 @@ import { createPopulatedAccount, findTablesReferencingUsers } from '../support/a
 import { startKinbiteWithProvider } from '../support/social.js';
 
 // These hold only ids or copies of exported records.
-const DERIVED_TABLES = ['diner_verdicts', 'idempotency_keys', 'reported_photos'];
+const DERIVED_TABLES = ['diner_ratings', 'idempotency_keys', 'reported_photos'];
 
 const kinbite = await startKinbiteWithProvider();
 after(kinbite.stop);

@@ -1,11 +1,11 @@
--- Affinity forgets the diner's own reviews, visits and saves from before this moment.
+-- Affinity ignores the diner's own reviews, visits and saves from before this time.
 ALTER TABLE taste_profiles ADD reset_at timestamptz(3);
 
--- A short name for a place, for where hundreds are listed together.
+-- A compact surrogate key, for cursors and rating lists that hold hundreds of places.
 ALTER TABLE restaurants ADD number integer NOT NULL;
 ALTER TABLE restaurants ALTER number ADD GENERATED ALWAYS AS IDENTITY;
 
--- The ranking index: a narrow copy of each place, with what its name and menu tell.
+-- The ranking index: a narrow copy of each place, with features extracted from its name and menu.
 CREATE TABLE ranked_places (
   id uuid PRIMARY KEY REFERENCES restaurants ON DELETE CASCADE,
   lat float8 NOT NULL,
@@ -16,11 +16,11 @@ CREATE TABLE ranked_places (
   number integer NOT NULL UNIQUE,
   review_count integer NOT NULL,
   revisit_count integer NOT NULL,
-  -- 0 for a place of its own and for a chain's first shop, then 1, 2, …
-  branch integer NOT NULL,
-  -- Two points for "would return" and minus one for "would not". Between equals, chains take turns.
-  standing integer GENERATED ALWAYS AS (100 * (3 * revisit_count - review_count) - least(branch, 99)) STORED,
-  lean smallint NOT NULL,
+  -- 0 for an independent place and for a chain's first branch, then 1, 2, …
+  branch_index integer NOT NULL,
+  -- 200 for each "would return" and -100 for each "would not". Subtracting branch_index interleaves chains in a tie.
+  popularity integer GENERATED ALWAYS AS (100 * (3 * revisit_count - review_count) - least(branch_index, 99)) STORED,
+  hint_code smallint NOT NULL,
   listed boolean NOT NULL,
   better_with_company boolean NOT NULL,
   category text COLLATE "C" NOT NULL,
@@ -29,24 +29,24 @@ CREATE TABLE ranked_places (
   chain text COLLATE "C" NOT NULL
 ) WITH (autovacuum_vacuum_scale_factor = 0.002);
 
--- The three ways to the best matches. Each holds all that a filter or the order needs, so the table is not read.
+-- Covering indexes for the rated buckets, the unrated buckets and small circles.
 CREATE INDEX ranked_by_taste ON ranked_places (category, round(sweet_salty), round(spicy_salty), moist)
-  INCLUDE (sweet_salty, spicy_salty, lat, lng, id, number, standing, lean, better_with_company, area)
+  INCLUDE (sweet_salty, spicy_salty, lat, lng, id, number, popularity, hint_code, better_with_company, area)
   WHERE listed AND moist IS NOT NULL;
-CREATE INDEX ranked_unrated ON ranked_places (category, standing DESC, lean, id)
+CREATE INDEX ranked_unrated ON ranked_places (category, popularity DESC, hint_code, id)
   INCLUDE (lat, lng, number, better_with_company, area)
   WHERE listed AND moist IS NULL;
 CREATE INDEX ranked_by_position ON ranked_places USING spgist (point(lng, lat))
-  INCLUDE (lat, lng, id, number, standing, lean, better_with_company, sweet_salty, spicy_salty, moist, category)
+  INCLUDE (lat, lng, id, number, popularity, hint_code, better_with_company, sweet_salty, spicy_salty, moist, category)
   WHERE listed;
 
-CREATE INDEX ranked_by_area ON ranked_places (area, standing DESC, id) INCLUDE (number) WHERE listed;
-CREATE INDEX ranked_by_dish ON ranked_places (dish, standing DESC, id) INCLUDE (number)
+CREATE INDEX ranked_by_area ON ranked_places (area, popularity DESC, id) INCLUDE (number) WHERE listed;
+CREATE INDEX ranked_by_dish ON ranked_places (dish, popularity DESC, id) INCLUDE (number)
   WHERE listed AND dish IS NOT NULL;
 CREATE INDEX ranked_for_company ON ranked_places (category) WHERE listed AND better_with_company;
--- Before there are reviews, the best known places are chains. One that has a third shop is listed by that shop.
-CREATE INDEX ranked_by_fame ON ranked_places (review_count DESC, (branch = 2) DESC, id) WHERE listed;
-CREATE INDEX ON ranked_places (chain, branch);
+-- Without reviews, chains are the best-known places. branch_index = 2 selects one branch of each chain of 3 or more.
+CREATE INDEX ranked_by_review_count ON ranked_places (review_count DESC, (branch_index = 2) DESC, id) WHERE listed;
+CREATE INDEX ON ranked_places (chain, branch_index);
 
 CREATE FUNCTION rerank_place() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -61,51 +61,63 @@ CREATE TRIGGER rerank
   AFTER UPDATE OF sweet_salty, spicy_salty, moist, review_count, revisit_count, listed, better_with_company
   ON restaurants FOR EACH ROW EXECUTE FUNCTION rerank_place();
 
--- 1 for a like, -1 for a dislike, else 0: the way in which a quick review moves a weight.
-CREATE FUNCTION verdict(taste_score integer, revisit boolean) RETURNS integer LANGUAGE sql IMMUTABLE
+-- The index of a latitude or longitude in a grid of about 500 m.
+CREATE FUNCTION grid_cell(degrees float8) RETURNS integer LANGUAGE sql IMMUTABLE
+  RETURN floor(degrees * 200)::integer;
+
+-- A kernel density estimate of the catalogue's places, by grid cell.
+CREATE TABLE place_density (
+  x integer,
+  y integer,
+  density integer NOT NULL,
+  PRIMARY KEY (x, y) INCLUDE (density)
+);
+
+-- 1 for a like, -1 for a dislike, else 0: the sign of weightChange in rules/learning.js.
+CREATE FUNCTION review_sentiment(taste_score integer, revisit boolean) RETURNS integer LANGUAGE sql IMMUTABLE
   RETURN (taste_score >= 4 OR revisit)::int - (taste_score <= 2)::int;
 
--- A diner's last word on each place.
+-- Each diner's latest visible review of each place.
 CREATE VIEW last_reviews AS
   SELECT DISTINCT ON (user_id, restaurant_id)
-         user_id, restaurant_id, created_at, revisit, verdict(taste_score, revisit)
+         user_id, restaurant_id, created_at, revisit, review_sentiment(taste_score, revisit) AS sentiment
   FROM reviews WHERE visible ORDER BY user_id, restaurant_id, created_at DESC;
 CREATE INDEX reviews_by_author ON reviews (user_id, restaurant_id, created_at DESC)
   INCLUDE (taste_score, revisit) WHERE visible;
 CREATE INDEX reviews_by_recency ON reviews (restaurant_id, created_at DESC, user_id) WHERE visible;
+CREATE INDEX detailed_review_authors ON reviews (restaurant_id, user_id) WHERE visible AND kind = 'detailed';
 
--- The numbers of the last 300 places that each diner reviewed in public. One row is read where hundreds would be.
-CREATE TABLE diner_verdicts (
+-- The numbers of the last 200 places in each diner's last_reviews, as {"liked": […], "neutral": […], "disliked": […]}.
+-- It is stored as JSON text, so a neighbour costs one row and no conversion.
+CREATE TABLE diner_ratings (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  liked integer[] NOT NULL,
-  so_so integer[] NOT NULL,
-  disliked integer[] NOT NULL
+  ratings json NOT NULL
 );
 
-CREATE FUNCTION keep_diner_verdicts() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION update_diner_ratings() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-  author uuid;
+  author_id uuid;
 BEGIN
-  FOR author IN EXECUTE format('
+  FOR author_id IN EXECUTE format('
     SELECT DISTINCT user_id FROM (%s) changes GROUP BY user_id, id, taste_score, revisit HAVING sum(sign) <> 0
     ORDER BY user_id', visible_changes(TG_OP))
   LOOP
-    -- A moderator's change takes its turn with the author's own. A purged author is no longer found.
-    PERFORM FROM users WHERE id = author FOR NO KEY UPDATE;
+    -- The row lock serializes a moderator's change with the author's own. A purged author has no row.
+    PERFORM FROM users WHERE id = author_id FOR NO KEY UPDATE;
     CONTINUE WHEN NOT FOUND;
-    INSERT INTO diner_verdicts
-    SELECT author,
-           coalesce(array_agg(number) FILTER (WHERE verdict > 0), '{}'),
-           coalesce(array_agg(number) FILTER (WHERE verdict = 0), '{}'),
-           coalesce(array_agg(number) FILTER (WHERE verdict < 0), '{}')
-    FROM (SELECT * FROM last_reviews WHERE user_id = author ORDER BY created_at DESC LIMIT 300) recent
+    INSERT INTO diner_ratings
+    SELECT author_id, json_build_object(
+      'liked', coalesce(array_agg(number) FILTER (WHERE sentiment > 0), '{}'),
+      'neutral', coalesce(array_agg(number) FILTER (WHERE sentiment = 0), '{}'),
+      'disliked', coalesce(array_agg(number) FILTER (WHERE sentiment < 0), '{}'))
+    FROM (SELECT * FROM last_reviews WHERE user_id = author_id ORDER BY created_at DESC LIMIT 200) recent
     JOIN restaurants r ON r.id = restaurant_id
-    ON CONFLICT (user_id) DO UPDATE SET liked = excluded.liked, so_so = excluded.so_so, disliked = excluded.disliked;
+    ON CONFLICT (user_id) DO UPDATE SET ratings = excluded.ratings;
   END LOOP;
   RETURN NULL;
 END $$;
-CALL count_changes('reviews', 'keep_diner_verdicts');
+CALL count_changes('reviews', 'update_diner_ratings');
 
--- The inverse of match_percent, a hair too wide so that rounding loses no place.
-CREATE FUNCTION widest_gap(match integer, weight integer) RETURNS float8 LANGUAGE sql IMMUTABLE
+-- The inverse of match_percent: the largest gap that still rounds to `match`, plus an epsilon for floating point.
+CREATE FUNCTION max_taste_gap(match integer, weight integer) RETURNS float8 LANGUAGE sql IMMUTABLE
   RETURN (60.50001::float8 + 0.4::float8 * weight - match) / 5;

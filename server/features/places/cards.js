@@ -1,6 +1,6 @@
 import { matchPercent } from '@kinbite/rules/match';
 import { findCardRows } from './queries.js';
-import { reasonFor } from './reason.js';
+import { getReason } from './reason.js';
 
 export function summarise({ reviewCount, scoreSum, revisitCount }) {
   return {
@@ -10,17 +10,16 @@ export function summarise({ reviewCount, scoreSum, revisitCount }) {
   };
 }
 
-/** Takes a row of `cardColumns`. Other columns pass through, and the route's schema picks what is sent. */
+/** Extends a row of `cardColumns` in place, which is far cheaper than a copy. The route's schema selects the fields. */
 export function toPlaceCard(row, viewer) {
   const { category, menuKeywords, sweetSalty, spicySalty, moist } = row;
   const tasteAvg = moist === null ? null : { sweetSalty, spicySalty, moist };
-  return {
-    ...row,
+  return Object.assign(row, {
     tasteAvg,
     match: matchPercent({ taste: viewer.profile, tasteAvg, weight: viewer.weights[category] }),
-    reason: reasonFor({ category, menuKeywords, tasteAvg }, viewer),
+    reason: getReason({ category, menuKeywords, tasteAvg }, viewer),
     summary: summarise(row),
-  };
+  });
 }
 
 /** The cards of the given places, in the given order. */

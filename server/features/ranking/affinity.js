@@ -1,85 +1,59 @@
 import { distanceMetres } from '@kinbite/rules/geo';
-import { findCandidates, findOwnPlaces } from './affinityQueries.js';
-import { fellowVotes } from './fellows.js';
+import { scoreHint } from '../places/tasteHints.js';
+import { findCandidates } from './affinityQueries.js';
 
-const CANDIDATES = { voted: 100, areas: 3, anArea: 20, dishes: 3, aDish: 8 };
-const WALK_METRES = 400;
-const RECENT_VISITS = 50;
-// Two imagined meals elsewhere keep a first visit from looking like a habit.
-const UNSEEN_MEALS = 2;
+const KERNEL_BANDWIDTH_METRES = 500;
+const NO_REVISIT_WEIGHT = 0.5;
 
-/** A sign multiplies affinity by `(1 + share / usual) ** power`, or divides it when its share is negative. */
-const SIGNS = {
-  fellows: { usual: 0.02, power: 0.75 },
-  returners: { usual: 1, power: 0.75 },
-  nearness: { usual: 0.02, power: 0.5 },
-  area: { usual: 0.05, power: 0.5 },
-  dish: { usual: 0.1, power: 0.75 },
+/**
+ * A signal multiplies affinity by `(1 + value / scale) ** exponent`, and a negative value divides it likewise.
+ * Tune these with `npm run bench:ranking -- DIR --validation`.
+ */
+const SIGNALS = {
+  neighbourVote: { scale: 0.008, exponent: 0.9 },
+  netRevisits: { scale: 2, exponent: 0.8 },
+  proximity: { scale: 0.04, exponent: 1.4 },
+  categoryShare: { scale: 0.06, exponent: 0.4 },
+  dishShare: { scale: 0.1, exponent: 0.3 },
+  tasteHint: { scale: 2, exponent: 0.5 },
 };
 
-const factor = ({ usual, power }, share = 0) => (1 + Math.abs(share) / usual) ** (Math.sign(share) * power);
+const getFactor = ({ scale, exponent }, value = 0) => (1 + Math.abs(value) / scale) ** (Math.sign(value) * exponent);
 
-function sharesOf(places, trait, worthOf) {
-  const shares = new Map();
-  for (const place of places) {
-    const value = place[trait];
-    if (value) shares.set(value, (shares.get(value) ?? 0) + worthOf(place) / (places.length + UNSEEN_MEALS));
+/**
+ * A kernel density estimate of the diner's visits at `place`, relative to the density of all places there.
+ * Without that ratio, the city centre would be close to every diner.
+ */
+function computeProximity(place, visits) {
+  if (visits.length === 0) return 0;
+  let kernelSum = 0;
+  let densitySum = 0;
+  for (const visit of visits) {
+    kernelSum += 1 / (1 + (distanceMetres(visit, place) / KERNEL_BANDWIDTH_METRES) ** 2);
+    densitySum += visit.density;
   }
-  return shares;
+  const meanVisitDensity = densitySum / visits.length;
+  return (kernelSum / visits.length) * (meanVisitDensity / place.density);
 }
 
-const largest = (shares, count) =>
-  [...shares]
-    .filter((entry) => entry[1] > 0)
-    .sort((a, b) => b[1] - a[1])
-    .slice(0, count)
-    .map(([key]) => key);
-
-/** All that affinity knows of a diner. Nothing is cached, so it is as fresh as the last review. */
-export async function loadEvidence(db, userId) {
-  const own = (await findOwnPlaces(db, userId)).map((place) => ({
-    ...place,
-    liking: place.verdict ?? Number(place.saved),
-  }));
-  const visited = own.filter((place) => place.visited);
-  return {
-    own,
-    haunts: visited.slice(0, RECENT_VISITS),
-    areas: sharesOf(visited, 'area', () => 1),
-    dishes: sharesOf(own, 'dish', ({ liking }) => liking),
-    votes: await fellowVotes(db, userId, own),
-  };
-}
-
-function affinityOf(place, { votes, haunts, areas, dishes }) {
-  const closeness = (haunt) => 1 / (1 + (distanceMetres(haunt, place) / WALK_METRES) ** 2);
-  const nearness = haunts.reduce((sum, haunt) => sum + closeness(haunt) / haunts.length, 0);
-  const wouldNotReturn = place.reviewCount - place.revisitCount;
+function computeAffinity(place, { profile }, { votes, recentVisits, categoryShares, dishShares }) {
+  const noRevisitCount = place.reviewCount - place.revisitCount;
   return (
-    factor(SIGNS.fellows, votes.get(place.number)?.share) *
-    factor(SIGNS.returners, place.revisitCount - wouldNotReturn * 0.5) *
-    factor(SIGNS.nearness, nearness) *
-    factor(SIGNS.area, areas.get(place.area)) *
-    factor(SIGNS.dish, dishes.get(place.dish))
+    getFactor(SIGNALS.neighbourVote, votes.get(place.number)) *
+    getFactor(SIGNALS.netRevisits, place.revisitCount - NO_REVISIT_WEIGHT * noRevisitCount) *
+    getFactor(SIGNALS.proximity, computeProximity(place, recentVisits)) *
+    getFactor(SIGNALS.categoryShare, categoryShares.get(place.category)) *
+    getFactor(SIGNALS.dishShare, dishShares.get(place.dish)) *
+    getFactor(SIGNALS.tasteHint, scoreHint(place.hintCode, profile))
   );
 }
 
-/** The diner's candidates that pass the filters and match by `floor` or more, the highest affinity first. */
-export async function byAffinity(db, viewer, evidence, filters, floor = 0) {
-  const { own, votes, areas, dishes } = evidence;
-  if (own.length === 0) return [];
-
-  const been = new Set(own.filter(({ visited }) => visited).map(({ number }) => number));
-  const isNew = ({ number }) => !been.has(number);
-  const shares = [...votes.values()].filter(isNew).map(({ number, share }) => [number, share]);
-  const candidates = await findCandidates(db, viewer, filters, floor, {
-    ...CANDIDATES,
-    numbers: [...largest(shares, CANDIDATES.voted), ...own.filter(isNew).map(({ number }) => number)],
-    areas: largest(areas, CANDIDATES.areas),
-    dishes: largest(dishes, CANDIDATES.dishes),
-  });
+/** The places in `numbers` that pass `filters` and have a match of `minMatch` or more, by descending affinity. */
+export async function rankByAffinity(db, viewer, filters, { evidence, numbers, minMatch = 0 }) {
+  if (numbers.length === 0) return [];
+  const candidates = await findCandidates(db, viewer, filters, { numbers, minMatch });
   return candidates
-    .filter(isNew)
-    .map((place) => ({ ...place, affinity: affinityOf(place, evidence) }))
-    .sort((a, b) => b.affinity - a.affinity || a.number - b.number);
+    .map((place) => ({ place, affinity: computeAffinity(place, viewer, evidence) }))
+    .sort((a, b) => b.affinity - a.affinity || a.place.number - b.place.number)
+    .map(({ place }) => place);
 }

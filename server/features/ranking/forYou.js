@@ -1,10 +1,22 @@
-import { byAffinity, loadEvidence } from './affinity.js';
-import { bestMatches } from './bestMatches.js';
+import { rankByAffinity } from './affinity.js';
+import { loadEvidence } from './evidence.js';
+import { findTopMatches } from './topMatches.js';
 
-/** The first `count` places by match %, as `{id, number, match}`. Between equals, the diner's candidates go first. */
-export async function rankForYou(db, viewer, filters, count) {
-  const [best, evidence] = await Promise.all([bestMatches(db, viewer, filters, count), loadEvidence(db, viewer.id)]);
-  const favoured = await byAffinity(db, viewer, evidence, filters, best[count - 1]?.match);
-  const ids = new Set(favoured.map(({ id }) => id));
-  return [...favoured, ...best.filter(({ id }) => !ids.has(id))].sort((a, b) => b.match - a.match).slice(0, count);
+// Affinity only breaks ties here, so this frequent request reads fewer neighbours than the like-you list.
+const NEIGHBOUR_COUNT = 40;
+
+/** The first `limit` places by match. Within equal matches, the diner's candidates come first, by affinity. */
+export async function rankForYou(db, viewer, filters, limit) {
+  const [topMatches, evidence] = await Promise.all([
+    findTopMatches(db, viewer, filters, limit),
+    loadEvidence(db, viewer.id, { neighbourCount: NEIGHBOUR_COUNT }),
+  ]);
+  const { candidateNumbers } = evidence;
+  const numbers = topMatches.numbers?.filter((number) => candidateNumbers.has(number)) ?? [...candidateNumbers];
+  const minMatch = topMatches.places[limit - 1]?.match;
+  const candidates = await rankByAffinity(db, viewer, filters, { evidence, numbers, minMatch });
+
+  const otherPlaces = topMatches.places.filter(({ number }) => !candidates.some((place) => place.number === number));
+  // The sort is stable, so ties keep this order.
+  return [...candidates, ...otherPlaces].sort((a, b) => b.match - a.match).slice(0, limit);
 }

@@ -1,25 +1,30 @@
 import sql from 'sql-template-tag';
-import { dishesOf, leanOf } from '../places/lean.js';
+import { getDishes, getHintCode } from '../places/tasteHints.js';
 import { chainOf } from './chains.js';
+import { updateDensity } from './density.js';
 
-function traitsOf(place) {
-  const dishes = dishesOf(place);
-  return { id: place.id, chain: chainOf(place), dish: dishes[0]?.key, lean: leanOf(dishes) };
+function extractFeatures(place) {
+  const dishes = getDishes(place);
+  return { id: place.id, chain: chainOf(place), dish: dishes[0]?.key, hintCode: getHintCode(dishes) };
 }
 
-/** Copies new and changed places into the ranking index. From then on a trigger keeps up with their reviews. */
-export const indexForRanking = (tx, places) =>
-  tx.run(sql`
-    INSERT INTO ranked_places AS known (
+/** Upserts new and changed `places` into the ranking index. A trigger keeps their review totals up to date. */
+export async function indexForRanking(tx, places) {
+  const ids = places.map(({ id }) => id);
+  await updateDensity(tx, ids);
+  await tx.run(sql`
+    INSERT INTO ranked_places AS existing (
       id, number, category, area, lat, lng, listed, sweet_salty, spicy_salty, moist, review_count, revisit_count,
-      better_with_company, dish, lean, chain, branch)
+      better_with_company, dish, hint_code, chain, branch_index)
     SELECT id, number, category, area, lat, lng, listed, sweet_salty, spicy_salty, moist, review_count, revisit_count,
-           better_with_company, dish, lean, chain,
-           (SELECT coalesce(max(branch), -1) FROM ranked_places WHERE chain = traits.chain)
+           better_with_company, dish, "hintCode", chain,
+           (SELECT coalesce(max(branch_index), -1) FROM ranked_places WHERE chain = features.chain)
              + row_number() OVER (PARTITION BY chain ORDER BY number)
-    FROM json_to_recordset(${JSON.stringify(places.map(traitsOf))}) AS traits (id uuid, chain text, dish text, lean int)
+    FROM json_to_recordset(${JSON.stringify(places.map(extractFeatures))})
+      AS features (id uuid, chain text, dish text, "hintCode" int)
     JOIN restaurants USING (id)
     ON CONFLICT (id) DO UPDATE SET
       category = excluded.category, area = excluded.area, lat = excluded.lat, lng = excluded.lng,
-      dish = excluded.dish, lean = excluded.lean, chain = excluded.chain,
-      branch = CASE known.chain WHEN excluded.chain THEN known.branch ELSE excluded.branch END`);
+      dish = excluded.dish, hint_code = excluded.hint_code, chain = excluded.chain,
+      branch_index = CASE existing.chain WHEN excluded.chain THEN existing.branch_index ELSE excluded.branch_index END`);
+}

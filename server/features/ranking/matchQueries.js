@@ -1,72 +1,107 @@
-import sql from 'sql-template-tag';
-import { leansByAppeal } from '../places/lean.js';
+import sql, { empty, join } from 'sql-template-tag';
 import { matchColumn } from '../places/queries.js';
-import { passes } from './filters.js';
-
-// The menu's lean counts only where reviews say nothing either way.
-const inOrder = ({ profile }) => sql`
-  match DESC, standing DESC,
-  CASE standing WHEN 0 THEN array_position(${leansByAppeal(profile)}::smallint[], lean) ELSE lean END, id`;
-
-export const countUpTo = (db, condition, most) =>
-  db.value(sql`
-    SELECT count(*)::int FROM (SELECT FROM ranked_places r WHERE listed AND ${condition} LIMIT ${most}) found`);
-
-/** Works out the match of every place that passes the filters. */
-export const findBestOfAll = (db, viewer, filters, count) =>
-  db.rows(sql`
-    SELECT id, number, ${matchColumn(viewer)} AS match
-    FROM ranked_places r WHERE listed AND ${passes(viewer, filters)}
-    ORDER BY ${inOrder(viewer)} LIMIT ${count}`);
-
-/** The same without the ranking index, and so with nothing to order equal matches by. */
-export const findBestUnindexed = (db, viewer, filters, count) =>
-  db.rows(sql`
-    SELECT id, number, ${matchColumn(viewer)} AS match
-    FROM restaurants r WHERE listed AND ${passes(viewer, filters)}
-    ORDER BY match DESC, id LIMIT ${count}`);
+import { rankHintCodes } from '../places/tasteHints.js';
+import { buildPlaceCountEstimate } from './density.js';
+import { buildFilter, buildIndexedFilter, getBoundingBox } from './filters.js';
+import { hideInteger } from './genericPlan.js';
 
 /**
- * Reads only places that can match by `floor` or more. A category's `reach` is the widest taste gap that still does.
- * Rated places lie in 25 cells by their first two axes, and what a cell leaves of the reach bounds the third.
- * Unrated places of one category all match alike, so the first few in the order of ties are enough.
+ * Selects from `source` the first `limit` rows as `places`, and as `numbers` the numbers of those rows and of all that
+ * tie with the last. The diner's hint order applies at popularity 0, where reviews do not separate places.
  */
-export function findBestFrom(db, viewer, filters, count, floor) {
-  const { sweetSalty, spicySalty, moist } = viewer.profile;
-  const weights = filters.category ? { [filters.category]: viewer.weights[filters.category] } : viewer.weights;
-  // IS TRUE keeps the planner from turning to a filter's own index.
-  const wanted = sql`listed AND r.category = c.category AND (${passes(viewer, filters)}) IS TRUE`;
-  const unrated = sql`
-    SELECT id, number, standing, lean, NULL::float8 AS gap FROM ranked_places r
-    WHERE ${wanted} AND moist IS NULL`;
+const buildTopQuery = (source, { profile }, limit) => sql`
+  WITH top AS (SELECT * FROM (${source}) source ORDER BY match DESC FETCH FIRST ${hideInteger(limit)} ROWS WITH TIES)
+  SELECT coalesce(json_agg(page), '[]') AS places, (SELECT coalesce(json_agg(number), '[]') FROM top) AS numbers
+  FROM (
+    SELECT id, number, match FROM top
+    ORDER BY match DESC, popularity DESC,
+             CASE popularity WHEN 0 THEN array_position(${rankHintCodes(profile)}::smallint[], hint_code)
+                             ELSE hint_code END,
+             id
+    LIMIT ${hideInteger(limit)}) page`;
 
-  return db.rows(sql`
-    WITH c AS MATERIALIZED (
-      SELECT key AS category, value::int AS weight, widest_gap(${floor}, value::int) AS reach
-      FROM json_each_text(${weights}) WHERE match_percent(0, value::int) >= ${floor}
-    ), rated AS (
-      SELECT weight, r.* FROM c,
-        LATERAL (
-          SELECT sweet, spicy,
-                 reach - greatest(abs(sweet - ${sweetSalty}) - 0.5, 0) - greatest(abs(spicy - ${spicySalty}) - 0.5, 0) AS rest
-          FROM unnest('{1,2,3,4,5}'::float8[]) sweet, unnest('{1,2,3,4,5}'::float8[]) spicy) cell,
-        LATERAL (
-          SELECT id, number, standing, lean,
-                 abs(sweet_salty - ${sweetSalty}) + abs(spicy_salty - ${spicySalty}) + abs(moist - ${moist}) AS gap
-          FROM ranked_places r
-          WHERE rest >= 0 AND ${wanted} AND round(sweet_salty) = sweet AND round(spicy_salty) = spicy
-            AND moist BETWEEN ${moist} - rest AND ${moist} + rest
-          OFFSET 0) r
-      WHERE gap <= reach
-    ), unrated AS (
-      SELECT weight, r.* FROM c, LATERAL (
-        (${unrated} ORDER BY standing DESC, lean, id LIMIT ${count})
-        UNION
-        (SELECT r.* FROM unnest(${leansByAppeal(viewer.profile)}::smallint[]) WITH ORDINALITY AS l (lean, appeal),
-           LATERAL (${unrated} AND standing = 0 AND lean = l.lean ORDER BY id LIMIT ${count}) r
-         ORDER BY appeal FETCH FIRST ${count} ROWS WITH TIES)) r
-      WHERE match_percent(NULL, weight) >= ${floor}
-    )
-    SELECT id, number, match_percent(gap, weight) AS match FROM (TABLE rated UNION ALL TABLE unrated) r
-    ORDER BY ${inOrder(viewer)} LIMIT ${count}`);
+/**
+ * If n of N places pass `filters`, a full scan reads n rows and a bucket scan about `limit` × N / n.
+ * So the full scan is cheaper while n < √(`limit` × N).
+ */
+export async function isFullScanCheaper(db, viewer, { circle, ...otherFilters }, limit) {
+  const condition = buildIndexedFilter(viewer, otherFilters);
+  const counts = [
+    circle && buildPlaceCountEstimate(getBoundingBox(circle)),
+    condition &&
+      sql`(SELECT count(*) FROM (SELECT FROM ranked_places r WHERE listed AND ${condition} LIMIT threshold) r)`,
+  ].filter(Boolean);
+  if (counts.length === 0) return false;
+  return db.value(sql`
+    SELECT least(${join(counts)}) < threshold
+    FROM (SELECT sqrt(${limit}::float8 * max(number))::int AS threshold FROM ranked_places) catalogue`);
 }
+
+/** Computes the match of every place that passes `filters`. */
+export function scanAllPlaces(db, viewer, filters, limit) {
+  const source = sql`
+    SELECT id, number, popularity, hint_code, ${matchColumn(viewer)} AS match
+    FROM ranked_places r WHERE listed AND ${buildFilter(viewer, filters)}`;
+  return db.row(buildTopQuery(source, viewer, limit));
+}
+
+/**
+ * Rated places are bucketed by category and their first two axes, rounded. The part of `max_gap` that remains after
+ * the distance to a bucket bounds the third axis. OFFSET 0 keeps one index scan per bucket.
+ */
+const buildRatedSource = ({ profile: { sweetSalty, spicySalty, moist } }, condition) => sql`
+  SELECT id, number, popularity, hint_code, match_percent(gap, weight) AS match
+  FROM categories c,
+    LATERAL (
+      SELECT sweet, spicy,
+             max_gap - greatest(abs(sweet - ${sweetSalty}) - 0.5, 0) - greatest(abs(spicy - ${spicySalty}) - 0.5, 0)
+               AS max_moist_gap
+      FROM unnest('{1,2,3,4,5}'::float8[]) sweet, unnest('{1,2,3,4,5}'::float8[]) spicy) bucket,
+    LATERAL (
+      SELECT id, number, popularity, hint_code, gap
+      FROM ranked_places r,
+        LATERAL (
+          SELECT abs(sweet_salty - ${sweetSalty}) + abs(spicy_salty - ${spicySalty}) + abs(moist - ${moist}) AS gap) taste
+      WHERE max_moist_gap >= 0 AND listed AND r.category = c.category
+        AND round(sweet_salty) = sweet AND round(spicy_salty) = spicy
+        AND moist BETWEEN ${moist} - max_moist_gap AND ${moist} + max_moist_gap
+        AND (gap <= max_gap AND ${condition}) IS TRUE
+      OFFSET 0) place`;
+
+/** Unrated places of one category all have the same match, so the first `limit` in tie order are sufficient. */
+function buildUnratedSource({ profile }, condition, { limit, minMatch }) {
+  const rowLimit = hideInteger(limit);
+  const bucket = sql`
+    SELECT id, number, popularity, hint_code FROM ranked_places r
+    WHERE listed AND moist IS NULL AND r.category = c.category AND (${condition}) IS TRUE`;
+  return sql`
+    SELECT place.*, match_percent(NULL, weight) FROM categories c, LATERAL (
+      (${bucket} ORDER BY popularity DESC, hint_code, id LIMIT ${rowLimit})
+      UNION
+      (SELECT hinted.* FROM unnest(${rankHintCodes(profile)}::smallint[]) WITH ORDINALITY AS hint (code, rank),
+         LATERAL (${bucket} AND popularity = 0 AND hint_code = hint.code ORDER BY id LIMIT ${rowLimit}) hinted
+       ORDER BY rank FETCH FIRST ${rowLimit} ROWS WITH TIES)) place
+    WHERE match_percent(NULL, weight) >= ${minMatch}`;
+}
+
+/**
+ * Reads only the buckets that can contain a match of `minMatch` or more. The filters are wrapped in IS TRUE, which
+ * keeps the planner from choosing a filter's own index.
+ */
+export function scanBuckets(db, viewer, filters, { weights, limit, minMatch, includesUnrated }) {
+  const condition = buildFilter(viewer, filters);
+  const source = sql`
+    WITH categories AS MATERIALIZED (
+      SELECT key AS category, value::int AS weight, max_taste_gap(${minMatch}, value::int) AS max_gap
+      FROM json_each_text(${weights}) WHERE match_percent(0, value::int) >= ${minMatch})
+    ${buildRatedSource(viewer, condition)}
+    ${includesUnrated ? sql`UNION ALL ${buildUnratedSource(viewer, condition, { limit, minMatch })}` : empty}`;
+  return db.row(buildTopQuery(source, viewer, limit));
+}
+
+/** The fallback for when `ranked_places` fails. Ties are ordered by id. */
+export const rankWithoutIndex = (db, viewer, filters, limit) =>
+  db.rows(sql`
+    SELECT id, number, ${matchColumn(viewer)} AS match
+    FROM restaurants r WHERE listed AND ${buildFilter(viewer, filters)}
+    ORDER BY match DESC, id LIMIT ${limit}`);

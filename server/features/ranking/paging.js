@@ -5,24 +5,25 @@ import { placeCards } from '../places/cards.js';
 import { scoredAs, scoringOf, scoringSchema } from '../places/scoring.js';
 import { loadViewer } from '../places/viewer.js';
 
-// Any review can move any place up or down a list. So a cursor holds no position: it names the places shown so far,
-// and the next page is the best of the rest.
+// A review can reorder the list between two requests, so a keyset cursor would repeat or skip places. This cursor
+// holds the numbers of the places already shown, and the next page is the top of the remainder.
 
-// Proxies refuse a request line over 8 kB. In a large city this ends a list after some 3,000 places.
-const LONGEST_CURSOR = 7000;
-const LONGEST_UNPACKED = 100_000;
-const FEW_RESOURCES = { level: 1, windowBits: 9, memLevel: 5 };
+// Proxies reject a request line over 8 kB. In a large city this limit ends a list after about 3,000 places.
+const MAX_CURSOR_LENGTH = 7000;
+const MAX_INFLATED_BYTES = 100_000;
+const DEFLATE_OPTIONS = { level: 1, windowBits: 9, memLevel: 5 };
 
-function pack(numbers) {
-  const steps = numbers.toSorted((a, b) => a - b).map((number, index, all) => number - (all[index - 1] ?? 0));
-  return deflateRawSync(JSON.stringify(steps), FEW_RESOURCES).toString('base64');
+function encodeNumbers(numbers) {
+  const deltas = numbers.toSorted((a, b) => a - b).map((number, index, sorted) => number - (sorted[index - 1] ?? 0));
+  return deflateRawSync(JSON.stringify(deltas), DEFLATE_OPTIONS).toString('base64');
 }
 
-function unpack(packed) {
+/** Returns null if `encoded` is malformed. */
+function decodeNumbers(encoded) {
   try {
-    const steps = JSON.parse(inflateRawSync(Buffer.from(packed, 'base64'), { maxOutputLength: LONGEST_UNPACKED }));
+    const deltas = JSON.parse(inflateRawSync(Buffer.from(encoded, 'base64'), { maxOutputLength: MAX_INFLATED_BYTES }));
     let number = 0;
-    return steps.map((step) => (number += step));
+    return deltas.map((delta) => (number += delta));
   } catch {
     return null;
   }
@@ -30,25 +31,26 @@ function unpack(packed) {
 
 export const cursorSchema = z.object({
   scoring: scoringSchema,
-  shown: z.string().transform(unpack).pipe(z.array(z.int32(), 'Not a cursor of this list')),
+  shown: z.string().transform(decodeNumbers).pipe(z.array(z.int32(), 'Not a cursor of this list')),
   lastMatch: z.int().min(0).max(100),
 });
 
-/** A page of cards. `rank(db, viewer, filters, count)` gives `{id, number, reason?}` for each of the best places. */
-export async function pageOfPlaces({ server: { db }, diner, now, t, query }, rank) {
-  const { cursor, limit, lat, lng, radiusKm, ...chosen } = query;
-  const { scoring, shown = [], lastMatch } = cursor ?? {};
+/** Loads one page of cards. `rankPlaces(db, viewer, filters, limit)` returns rows of `{ id, number, match?, reason? }`. */
+export async function loadRankedPage({ server: { db }, diner, now, t, query }, rankPlaces) {
+  const { cursor, limit, lat, lng, radiusKm, ...filters } = query;
+  const { scoring, shown: shownNumbers, lastMatch } = cursor ?? {};
   const viewer = scoring ? scoredAs({ ...diner, t }, scoring) : await loadViewer(db, { diner, now, t });
   const circle = lat === undefined ? undefined : { lat, lng, radiusKm };
 
-  const ranked = await rank(db, viewer, { ...chosen, circle, shown, lastMatch }, limit + 1);
-  const { items, nextCursor } = toPage(ranked, limit, ({ match = 0 }) => ({
+  const places = await rankPlaces(db, viewer, { ...filters, circle, shownNumbers, lastMatch }, limit + 1);
+  const pageNumbers = places.slice(0, limit).map(({ number }) => number);
+  const { items, nextCursor } = toPage(places, limit, ({ match = 0 }) => ({
     scoring: scoringOf(viewer),
-    shown: pack([...shown, ...ranked.slice(0, limit).map(({ number }) => number)]),
+    shown: encodeNumbers([...(shownNumbers ?? []), ...pageNumbers]),
     lastMatch: match,
   }));
   const ids = items.map(({ id }) => id);
   const cards = await placeCards(db, viewer, ids);
   cards.forEach((card, index) => (card.reason = items[index].reason ?? card.reason));
-  return { items: cards, nextCursor: nextCursor?.length > LONGEST_CURSOR ? null : nextCursor };
+  return { items: cards, nextCursor: nextCursor?.length > MAX_CURSOR_LENGTH ? null : nextCursor };
 }

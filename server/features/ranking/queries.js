@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { passes } from './filters.js';
+import { buildFilter } from './filters.js';
 
 export const findNames = (db, ids) =>
   db.value(sql`SELECT json_object_agg(id, name) FROM restaurants WHERE id = ANY (${ids})`);
@@ -8,9 +8,9 @@ export const findNames = (db, ids) =>
 export const findWellKnown = (db, viewer, filters, count) =>
   db.rows(sql`
     SELECT id, number FROM ranked_places r
-    WHERE listed AND ${passes(viewer, filters)}
+    WHERE listed AND ${buildFilter(viewer, filters)}
       AND id NOT IN (SELECT restaurant_id FROM reviews WHERE user_id = ${viewer.id})
-    ORDER BY review_count DESC, branch = 2 DESC, id LIMIT ${count}`);
+    ORDER BY review_count DESC, branch_index = 2 DESC, id LIMIT ${count}`);
 
 export const countTasteRaters = (db, restaurantId) =>
   db.value(sql`

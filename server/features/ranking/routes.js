@@ -7,8 +7,8 @@ import { loadViewer } from '../places/viewer.js';
 import { explainMatch } from './explain.js';
 import { rankForYou } from './forYou.js';
 import { rankLikeYou } from './likeYou.js';
-import { findBestUnindexed } from './matchQueries.js';
-import { pageOfPlaces } from './paging.js';
+import { rankWithoutIndex } from './matchQueries.js';
+import { loadRankedPage } from './paging.js';
 import { findWellKnown } from './queries.js';
 import { explanationSchema, forYouQuerySchema, listQuerySchema, nearbyQuerySchema } from './schemas.js';
 
@@ -19,8 +19,8 @@ const matchesSchema = cardsSchema.extend({ fallback: z.boolean() });
 const listMatches = (request) =>
   withFallback(
     request.log,
-    () => pageOfPlaces(request, rankForYou),
-    () => pageOfPlaces(request, findBestUnindexed),
+    () => loadRankedPage(request, rankForYou),
+    () => loadRankedPage(request, rankWithoutIndex),
   );
 
 export default async function rankingRoutes(app) {
@@ -43,7 +43,7 @@ export default async function rankingRoutes(app) {
   app.get('/recommendations/like-you', {
     config,
     schema: { summary: 'Diners like you loved', querystring: listQuerySchema, response: { 200: cardsSchema } },
-    handler: (request) => pageOfPlaces(request, rankLikeYou),
+    handler: (request) => loadRankedPage(request, rankLikeYou),
   });
 
   app.get('/recommendations/to-rate', {
@@ -53,7 +53,7 @@ export default async function rankingRoutes(app) {
       querystring: listQuerySchema,
       response: { 200: cardsSchema },
     },
-    handler: (request) => pageOfPlaces(request, findWellKnown),
+    handler: (request) => loadRankedPage(request, findWellKnown),
   });
 
   app.get('/restaurants/:id/match', {
