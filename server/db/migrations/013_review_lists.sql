@@ -47,33 +47,28 @@ CREATE TABLE taste_totals (
   PRIMARY KEY (restaurant_id, author_taste)
 ) WITH (fillfactor = 90);
 
-CREATE FUNCTION keep_taste_totals() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  EXECUTE format($sql$
-    WITH by_taste AS (
-      SELECT restaurant_id, author_taste,
-             sum(sign * (taste_score = 1)::int) AS ones,
-             sum(sign * (taste_score = 2)::int) AS twos,
-             sum(sign * (taste_score = 3)::int) AS threes,
-             sum(sign * (taste_score = 4)::int) AS fours,
-             sum(sign * (taste_score = 5)::int) AS fives,
-             sum(sign * revisit::int) AS revisits
-      FROM (%s) changes GROUP BY restaurant_id, author_taste
-    )
-    INSERT INTO taste_totals AS t
-    SELECT * FROM by_taste WHERE (ones, twos, threes, fours, fives, revisits) <> (0, 0, 0, 0, 0, 0)
-    ORDER BY restaurant_id, author_taste
-    ON CONFLICT (restaurant_id, author_taste) DO UPDATE SET
-      ones = t.ones + excluded.ones,
-      twos = t.twos + excluded.twos,
-      threes = t.threes + excluded.threes,
-      fours = t.fours + excluded.fours,
-      fives = t.fives + excluded.fives,
-      revisits = t.revisits + excluded.revisits
-  $sql$, visible_changes(TG_OP));
-  RETURN NULL;
-END $$;
-CALL count_changes('reviews', 'keep_taste_totals');
+CALL create_change_triggers('reviews', 'update_taste_totals', $sql$
+  WITH by_taste AS (
+    SELECT restaurant_id, author_taste,
+           sum(sign * (taste_score = 1)::int) AS ones,
+           sum(sign * (taste_score = 2)::int) AS twos,
+           sum(sign * (taste_score = 3)::int) AS threes,
+           sum(sign * (taste_score = 4)::int) AS fours,
+           sum(sign * (taste_score = 5)::int) AS fives,
+           sum(sign * revisit::int) AS revisits
+    FROM (%s) changes GROUP BY restaurant_id, author_taste
+  )
+  INSERT INTO taste_totals AS t
+  SELECT * FROM by_taste WHERE (ones, twos, threes, fours, fives, revisits) <> (0, 0, 0, 0, 0, 0)
+  ORDER BY restaurant_id, author_taste
+  ON CONFLICT (restaurant_id, author_taste) DO UPDATE SET
+    ones = t.ones + excluded.ones,
+    twos = t.twos + excluded.twos,
+    threes = t.threes + excluded.threes,
+    fours = t.fours + excluded.fours,
+    fives = t.fives + excluded.fives,
+    revisits = t.revisits + excluded.revisits
+$sql$);
 
 CREATE TABLE review_likes (
   user_id uuid REFERENCES users ON DELETE CASCADE,
@@ -83,16 +78,11 @@ CREATE TABLE review_likes (
 );
 CREATE INDEX ON review_likes (review_id);
 
-CREATE FUNCTION keep_like_counts() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  EXECUTE format($sql$
-    UPDATE reviews SET like_count = like_count + change.likes
-    FROM (SELECT review_id, sum(sign) AS likes FROM (%s) changes GROUP BY review_id) change
-    WHERE id = change.review_id
-  $sql$, visible_changes(TG_OP));
-  RETURN NULL;
-END $$;
-CALL count_changes('review_likes', 'keep_like_counts');
+CALL create_change_triggers('review_likes', 'update_like_counts', $sql$
+  UPDATE reviews SET like_count = like_count + change.likes
+  FROM (SELECT review_id, sum(sign) AS likes FROM (%s) changes GROUP BY review_id) change
+  WHERE id = change.review_id
+$sql$);
 
 CREATE FUNCTION follow_liker_standing() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
