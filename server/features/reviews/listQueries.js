@@ -1,8 +1,9 @@
 import sql, { empty, join } from 'sql-template-tag';
 import { likedBy, reviewColumns } from './queries.js';
 
-const gapFrom = ({ sweetSalty, spicySalty, moist }) =>
-  sql`packed_taste_gap(author_taste, (SELECT pack_taste(${sweetSalty}, ${spicySalty}, ${moist})))`;
+// A subquery as an argument would stop PostgreSQL from inlining `packed_taste_gap`.
+const buildTasteGap = ({ sweetSalty, spicySalty, moist }) =>
+  sql`packed_taste_gap(author_taste, pack_taste(${sweetSalty}, ${spicySalty}, ${moist}))`;
 
 const ofPlace = (id) => sql`restaurant_id = (SELECT id FROM restaurants WHERE id = ${id} AND in_city)`;
 
@@ -14,7 +15,7 @@ const shownTo = (reader) =>
 /** Reads the reviews that `page` chose from an index, in its order. */
 const readPage = (db, reader, page) =>
   db.rows(sql`
-    SELECT ${reviewColumns}, ${gapFrom(reader.profile)} AS gap, ${likedBy(reader.id)}
+    SELECT ${reviewColumns}, ${buildTasteGap(reader.profile)} AS gap, ${likedBy(reader.id)}
     FROM unnest(ARRAY(${page})) WITH ORDINALITY AS chosen (id, position)
     JOIN reviews v USING (id) JOIN users u ON u.id = v.user_id
     ORDER BY position`);
@@ -25,7 +26,7 @@ export function findSimilarFirst(db, { restaurantId, kinds, reader, after, limit
     sql`AND (created_at, id) < (CASE gap WHEN ${gap} THEN ${createdAt}::timestamptz ELSE 'infinity' END, ${id})`;
   const page = sql`
     SELECT id FROM (
-      SELECT restaurant_id, author_taste, kind, ${gapFrom(reader.profile)} AS gap FROM taste_totals, ${eachKind(kinds)}
+      SELECT restaurant_id, author_taste, kind, ${buildTasteGap(reader.profile)} AS gap FROM taste_totals, ${eachKind(kinds)}
       WHERE ${ofPlace(restaurantId)} ORDER BY gap
     ) t, LATERAL (
       SELECT id, created_at FROM reviews
@@ -53,6 +54,6 @@ export function findMostLikedFirst(db, { restaurantId, kinds, reader, after, lim
 /** A place's totals in up to two rows: of the reviewers within `nearGap` of a taste, and of the rest. */
 export const findTotalsByLikeness = (db, { restaurantId, taste, nearGap }) =>
   db.rows(sql`
-    SELECT ${gapFrom(taste)} <= ${nearGap} AS alike, sum(revisits)::int AS revisits,
+    SELECT ${buildTasteGap(taste)} <= ${nearGap} AS alike, sum(revisits)::int AS revisits,
            ARRAY[sum(ones), sum(twos), sum(threes), sum(fours), sum(fives)]::int[] AS scores
     FROM taste_totals WHERE ${ofPlace(restaurantId)} GROUP BY 1`);
