@@ -1,12 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 import { createNotifier } from '../../../dev/server/notifier.js';
 import { startKinbite } from '../../support/kinbite.js';
+import { createAppContext } from './appContext.js';
 import { serveApp } from './serveApp.js';
-
-function storedSession(origin, { session: { userId, accessToken, refreshToken } }) {
-  const value = JSON.stringify({ state: { userId, accessToken, refreshToken }, version: 0 });
-  return { cookies: [], origins: [{ origin, localStorage: [{ name: 'kinbite.session', value }] }] };
-}
 
 export { expect };
 
@@ -42,12 +38,9 @@ export const test = base.extend({
     const uncaughtErrors = [];
 
     await provide(async (path, { as: diner, ...options } = {}) => {
-      const context = await browser.newContext({ storageState: diner && storedSession(appUrl, diner), ...options });
+      const context = await createAppContext(browser, { appUrl, apiUrl: kinbite.url, diner, ...options });
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
-      await context.addInitScript((url) => (window.KINBITE_API_URL = url), kinbite.url);
-      // The headless shell fires no `change` on navigator.connection. Without it, NetInfo listens to online and offline.
-      await context.addInitScript('delete Navigator.prototype.connection');
       const page = await context.newPage();
       await page.goto(path);
       return page;
