@@ -8,12 +8,12 @@ const IDLE_SESSION_DAYS = 90;
 
 const sessionEnd = (now) => dayjs(now).add(IDLE_SESSION_DAYS, 'day').toDate();
 
-async function issueTokens(settings, sessionId, generation, now) {
+function issueTokens(settings, sessionId, generation, now) {
   const accessEnd = dayjs(now).add(ACCESS_MINUTES, 'minute').toDate();
   const claims = { sessionId, generation };
   return {
-    accessToken: await signToken(settings, { purpose: 'access', claims, expiresAt: accessEnd }),
-    refreshToken: await signToken(settings, { purpose: 'refresh', claims, expiresAt: sessionEnd(now) }),
+    accessToken: signToken(settings, { purpose: 'access', claims, expiresAt: accessEnd }),
+    refreshToken: signToken(settings, { purpose: 'refresh', claims, expiresAt: sessionEnd(now) }),
   };
 }
 
@@ -25,7 +25,7 @@ export async function openSession({ db, settings }, user, now) {
 
 /** The diner behind an access token, if it and its session are still good. */
 export async function identifyDiner({ db, settings }, token, now) {
-  const claims = await readToken(settings, { purpose: 'access', token, now });
+  const claims = readToken(settings, { purpose: 'access', token, now });
   return claims && findSessionDiner(db, claims.sessionId);
 }
 
@@ -34,7 +34,7 @@ export async function identifyDiner({ db, settings }, token, now) {
  * One that turns up after that has been copied, and the session ends for both holders.
  */
 export async function refreshSession({ db, settings }, token, { now, language }) {
-  const claims = await readToken(settings, { purpose: 'refresh', token, now });
+  const claims = readToken(settings, { purpose: 'refresh', token, now });
   const diner = claims && (await findSessionDiner(db, claims.sessionId));
   if (!diner) throw signedOut();
   refuseBanned(diner, settings);

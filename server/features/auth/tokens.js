@@ -1,31 +1,26 @@
-import { subtle } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier } from 'fast-jwt';
 
-const keys = new Map();
+// Every request verifies a token. fast-jwt does so synchronously, where WebCrypto needs a trip to the thread pool.
+const ALGORITHM = 'HS256';
 
-// Importing a key costs more than checking a signature with it.
-function keyOf({ SESSION_SECRET }) {
-  if (!keys.has(SESSION_SECRET)) {
-    const hmac = { name: 'HMAC', hash: 'SHA-256' };
-    keys.set(SESSION_SECRET, subtle.importKey('raw', Buffer.from(SESSION_SECRET), hmac, false, ['sign', 'verify']));
+/** `purpose` is stored as the audience, so a token of one kind is rejected as another. */
+export function signToken({ SESSION_SECRET }, { purpose, claims, expiresAt }) {
+  const sign = createSigner({ key: SESSION_SECRET, algorithm: ALGORITHM, aud: purpose, noTimestamp: true });
+  return sign({ ...claims, exp: Math.floor(expiresAt.getTime() / 1000) });
+}
+
+/** Returns the claims of `token`, or null if it is missing, invalid, expired at `now` or for another `purpose`. */
+export function readToken({ SESSION_SECRET }, { purpose, token, now }) {
+  const verify = createVerifier({
+    key: SESSION_SECRET,
+    algorithms: [ALGORITHM],
+    allowedAud: purpose,
+    requiredClaims: ['aud', 'exp'],
+    clockTimestamp: now.getTime(),
+  });
+  try {
+    return verify(token);
+  } catch {
+    return null;
   }
-  return keys.get(SESSION_SECRET);
-}
-
-/** `purpose` keeps a token of one kind from passing as another. */
-export async function signToken(settings, { purpose, claims, expiresAt }) {
-  return new SignJWT(claims)
-    .setProtectedHeader({ alg: 'HS256' })
-    .setAudience(purpose)
-    .setExpirationTime(expiresAt)
-    .sign(await keyOf(settings));
-}
-
-/** The token's claims, or null when it is forged, expired or made for another purpose. */
-export async function readToken(settings, { purpose, token, now }) {
-  const options = { algorithms: ['HS256'], audience: purpose, currentDate: now };
-  return jwtVerify(token, await keyOf(settings), options).then(
-    ({ payload }) => payload,
-    () => null,
-  );
 }
