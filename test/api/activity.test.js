@@ -92,3 +92,12 @@ test('boosts stop at 0.1, and end after 14 days', async () => {
   await diner.refresh();
   assert.equal(await match(), UNBOOSTED_MATCH);
 });
+
+test('a search with cached hit counts boosts the same category again', async () => {
+  await kinbite.addPlaces(Array.from({ length: 500 }, () => ({ name: 'Estrella', category: 'cafe' })));
+
+  for (const diner of [await kinbite.newDiner(), await kinbite.newDiner()]) {
+    await logSearch(diner, 'estrella');
+    assert.deepEqual(await boostedCategories(diner), ['cafe']);
+  }
+});

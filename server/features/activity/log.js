@@ -8,7 +8,7 @@ export async function classifyActivity(request) {
   const { body, server, log } = request;
   request.classification =
     body.type === 'search'
-      ? await classifySearch(server.db, body.query, log)
+      ? await classifySearch(server, body.query, log)
       : { category: orNotFound(await findPlace(server.db, body.restaurantId)).category };
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { pageOf } from '../../http/paging.js';
 import { idSchema, withId } from '../../http/schemas.js';
 import { write } from '../../http/write.js';
+import { createHitCountCache } from '../search/classify.js';
 import { areaSchema } from '../search/schemas.js';
 import { classifyActivity, clearRecentSearches, logActivity, removeRecentSearch } from './log.js';
 import { findEvent, findLastSearchedArea, findRecentSearches } from './queries.js';
@@ -27,6 +28,7 @@ const searchesSchema = pageOf(eventSchema.pick({ id: true, query: true, at: true
 });
 
 export default async function activityRoutes(app) {
+  app.decorate('hitCountCache', createHitCountCache());
   app.decorateRequest('classification', null);
 
   app.post('/activity', {

@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { toPage } from '../../http/paging.js';
-import { getSubstringKeys } from './ngrams.js';
+import { buildKeyFilter } from './ngrams.js';
 import { parsePhrase } from './phrase.js';
 import { buildPostingExists } from './terms.js';
 import { buildTextRank, EXACT } from './textRank.js';
@@ -11,12 +11,12 @@ const buildMedian = (column) => sql`percentile_cont(0.5) WITHIN GROUP (ORDER BY 
 export const buildCentreQuery = ({ kind, label }) => sql`
   SELECT ${buildMedian(sql`lat`)}, ${buildMedian(sql`lng`)} FROM restaurants WHERE id = ANY (ARRAY(
     SELECT restaurant_id FROM search_postings WHERE label = ${label} AND kind = ${kind} AND listed
-    ORDER BY category LIMIT 25))`;
+    ORDER BY category LIMIT 11))`;
 
 function findAreas(db, { phrase, cursor, limit }) {
   const isFiltered = phrase.tokens.length > 0;
   const textRank = isFiltered ? buildTextRank(phrase) : sql`${EXACT}::integer`;
-  const keyFilter = isFiltered ? sql`AND ngram_keys @> ${getSubstringKeys(phrase)}` : empty;
+  const keyFilter = isFiltered ? sql`AND ${buildKeyFilter(phrase)}` : empty;
   return db.rows(sql`
     SELECT * FROM (
       SELECT label AS name, text_rank FROM (

@@ -1,24 +1,41 @@
 import { cuisinesIn } from '@kinbite/rules/dishes';
 import sql from 'sql-template-tag';
+import { LruMap } from 'toad-cache';
 import { withFallback } from '../../db/fallback.js';
 import { buildCentreQuery } from './areas.js';
 import { buildScanFilter } from './fullScan.js';
-import { getSubstringKeys } from './ngrams.js';
+import { buildKeyFilter } from './ngrams.js';
 import { parsePhrase } from './phrase.js';
 import { resolvePhrase, selectDefaultTab } from './resolve.js';
 import { buildAreaFilter, getLabels } from './terms.js';
-import { buildTextRank } from './textRank.js';
+import { buildMatchFilter } from './textRank.js';
 
-const findMajorityCategory = (db, placeQuery) =>
-  db.value(sql`
-    SELECT category FROM (
-      SELECT category, count(*) AS hit_count, sum(count(*)) OVER () AS total_count
-      FROM (${placeQuery}) place GROUP BY category) counts
-    WHERE 2 * hit_count > total_count`);
+// Counting a common word's hits takes tens of milliseconds, and a few catalogue changes barely affect the result.
+const MIN_HIT_COUNT_TO_CACHE = 500;
+const CACHE_SIZE = 2000;
+const CACHE_TTL_MS = 10 * 60_000;
+
+export const createHitCountCache = () => new LruMap(CACHE_SIZE, CACHE_TTL_MS);
+
+/** Resolves to the `category` with the most places of `placeQuery`, its `hitCount`, and the `totalCount`. */
+const findTopCategory = (db, placeQuery) =>
+  db.row(sql`
+    SELECT category, count(*)::int AS hit_count, (sum(count(*)) OVER ())::int AS total_count
+    FROM (${placeQuery}) place GROUP BY category ORDER BY hit_count DESC LIMIT 1`);
+
+async function findMajorityCategory({ db, hitCountCache }, phrase, placeQuery) {
+  const cacheKey = phrase.tokens.join(' ');
+  let top = hitCountCache.get(cacheKey);
+  if (!top) {
+    top = await findTopCategory(db, placeQuery);
+    if (top?.totalCount >= MIN_HIT_COUNT_TO_CACHE) hitCountCache.set(cacheKey, top);
+  }
+  return top && 2 * top.hitCount > top.totalCount ? top.category : undefined;
+}
 
 const buildIndexedPlaceQuery = ({ phrase, menu: { terms, areaTerms } }) => sql`
   SELECT restaurant_id, category FROM search_names
-  WHERE ngram_keys @> ${getSubstringKeys(phrase)} AND listed AND ${buildTextRank(phrase)} IS NOT NULL
+  WHERE ${buildKeyFilter(phrase)} AND listed AND ${buildMatchFilter(phrase)}
   UNION
   SELECT restaurant_id, category FROM search_postings
   WHERE label = ANY (${getLabels(terms)}) AND kind = ANY (${terms.map(({ kind }) => kind)})
@@ -31,13 +48,14 @@ const buildScannedPlaceQuery = (query) => sql`
  * Returns the `category` that `query` names, else the one with over half of its name and menu hits, and the `area`
  * that it names. Either can be undefined.
  */
-export async function classifySearch(db, query, log) {
+export async function classifySearch(server, query, log) {
+  const { db } = server;
   const phrase = parsePhrase(query);
   if (phrase.tokens.length === 0) return {};
 
   const namedCategories = cuisinesIn(query);
   const findCategory = (placeQuery) =>
-    namedCategories.length === 1 ? namedCategories[0] : findMajorityCategory(db, placeQuery);
+    namedCategories.length === 1 ? namedCategories[0] : findMajorityCategory(server, phrase, placeQuery);
 
   async function classifyByIndex() {
     const resolution = await resolvePhrase(db, phrase);

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { toPlaceCard } from '../places/cards.js';
 import { cardColumns } from '../places/queries.js';
 import { EXACT } from './textRank.js';
 
@@ -12,12 +13,14 @@ export const HIT_ORDER = sql`text_rank, match DESC, id`;
 export const buildCursorFilter = ({ textRank, match, id }) =>
   sql`(text_rank, -match, id) > (${textRank}, ${-match}, ${id})`;
 
-/** Runs `hitQuery`, and adds the card columns to each hit. */
-export const findHitCards = (db, viewer, hitQuery) =>
-  db.rows(sql`
+/** Runs `hitQuery`, and returns each hit as a place card that also has the hit's columns. */
+export async function findHitCards(db, viewer, hitQuery) {
+  const rows = await db.rows(sql`
     SELECT ${cardColumns(viewer)}, text_rank, match, matched
     FROM (${hitQuery}) hit, LATERAL (SELECT * FROM restaurants WHERE id = hit.id LIMIT 1) r
     ORDER BY ${HIT_ORDER}`);
+  return rows.map((row) => toPlaceCard(row, viewer));
+}
 
 /**
  * SQL for a table `pass` with one row per object of `passes`. Joined laterally under `ORDER BY pass.ordinality LIMIT n`,

@@ -4,6 +4,7 @@ import { buildCursorFilter, buildPassTable, HIT_ORDER } from './hits.js';
 import { getExactKeys, getPrefixKeys, getSubstringKeys } from './ngrams.js';
 import {
   ACROSS_TOKENS,
+  buildMatchFilter,
   buildTextRank,
   EXACT,
   ONE_EXTRA_CHARACTER,
@@ -33,7 +34,7 @@ export const buildNameExists = (phrase) => sql`
   EXISTS (
     SELECT FROM ${buildNamePasses(phrase, EXACT)}, LATERAL (
       SELECT FROM search_names
-      WHERE ngram_keys @> pass.keys AND listed AND ${buildTextRank(phrase)} IS NOT NULL OFFSET 0) name)`;
+      WHERE ngram_keys @> pass.keys AND listed AND ${buildMatchFilter(phrase)} OFFSET 0) name)`;
 
 export const buildNameHitQuery = (viewer, { phrase, cursor, limit }) => sql`
   SELECT hit.* FROM ${buildNamePasses(phrase, cursor.textRank)}, LATERAL (

@@ -1,3 +1,6 @@
+import sql from 'sql-template-tag';
+import { hideIntegerArray } from '../ranking/genericPlan.js';
+
 // An n-gram key is a 32-bit hash of an n-gram and its key type. Keys only select candidate rows, which are then
 // rechecked against the text, so a hash collision costs time but never adds a result.
 const KEY_TYPE = { exact: 1, prefix: 2, substring: 3 };
@@ -43,7 +46,9 @@ export const getPrefixKeys = ({ tokens }) => tokens.flatMap((token) => getTokenK
 /** The keys of every text that contains each of `tokens`. */
 export const getSubstringKeys = ({ tokens }) => tokens.flatMap((token) => getTokenKeys(token, KEY_TYPE.substring));
 
-/** The keys to store for a text indexed under `phrases`: all that the three functions above can request. */
+export const buildKeyFilter = (phrase) => sql`ngram_keys @> ${hideIntegerArray(getSubstringKeys(phrase))}`;
+
+/** The keys to store for a text indexed under `phrases`: all that the functions above can request. */
 export function getIndexKeys(phrases) {
   const keys = new Set();
   function addNgrams(keyType, text, start) {

@@ -9,7 +9,6 @@ import { buildAreaFilter, getLabels } from './terms.js';
 
 /** The lower bound of each pass's match range, in points below the highest possible match. */
 const MATCH_RANGE_OFFSETS = [0, 2, 5, 10, 16, 22, 30, 46, 100];
-const MATCH_POINTS_PER_AXIS_STEP = 5;
 
 function listPostingLists(terms, { profile: taste, weights }) {
   return terms.flatMap(({ kind, label, textRank, categories }, termIndex) =>
@@ -19,6 +18,7 @@ function listPostingLists(terms, { profile: taste, weights }) {
       category,
       text_rank: textRank,
       term_index: termIndex,
+      weight: weights[category],
       max_match: matchPercent({ taste, tasteAvg: taste, weight: weights[category] }),
       unrated_match: matchPercent({ taste, tasteAvg: null, weight: weights[category] }),
     })),
@@ -42,7 +42,7 @@ function planPasses(lists, cursor) {
 
 /** Selects the rated places whose every axis is close enough to the viewer's to reach `pass.min_match`. */
 function buildRatedQuery(listFilter, viewer) {
-  const maxDistance = sql`(list.max_match + 1 - pass.min_match)::float8 / ${MATCH_POINTS_PER_AXIS_STEP}`;
+  const maxDistance = sql`max_taste_gap(pass.min_match, list.weight)`;
   const buildRange = (level) => sql`BETWEEN ${level} - ${maxDistance} AND ${level} + ${maxDistance}`;
   const { sweetSalty, spicySalty, moist } = viewer.profile;
   return sql`
@@ -79,7 +79,8 @@ export function buildTermHitQuery(viewer, { terms, areaTerms, cursor, limit }) {
   return sql`
     WITH list AS MATERIALIZED (
       SELECT * FROM json_to_recordset(${JSON.stringify(lists)}) AS (
-        kind text, label text, category text, text_rank integer, term_index integer, max_match integer, unrated_match integer))
+        kind text, label text, category text, text_rank integer, term_index integer, weight integer,
+        max_match integer, unrated_match integer))
     SELECT hit.* FROM ${passTable}, LATERAL (
       SELECT id, text_rank, match, CASE WHEN kind <> 'category' THEN label END AS matched
       FROM list, LATERAL (

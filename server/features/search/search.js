@@ -1,6 +1,5 @@
 import { withFallback } from '../../db/fallback.js';
 import { toPage } from '../../http/paging.js';
-import { toPlaceCard } from '../places/cards.js';
 import { scoredAs, scoringOf } from '../places/scoring.js';
 import { loadViewer } from '../places/viewer.js';
 import { buildScanHitQuery, findTabsByScan } from './fullScan.js';
@@ -10,40 +9,41 @@ import { parsePhrase } from './phrase.js';
 import { buildTermHitQuery } from './postings.js';
 import { getFirstTabWithResults, resolvePhrase, selectDefaultTab } from './resolve.js';
 
-async function searchByIndex(db, viewer, { phrase, requestedTab, cursor, limit }) {
-  const resolution = await resolvePhrase(db, phrase);
+const loadScoredViewer = async (db, request) => scoredAs(await loadViewer(db, request), request.query.cursor?.scoring);
+
+async function searchByIndex(db, request, { phrase, requestedTab, cursor, limit }) {
+  const [resolution, viewer] = await Promise.all([resolvePhrase(db, phrase), loadScoredViewer(db, request)]);
   const { tabs, correctedTo = null } = resolution;
   const tab = requestedTab ?? selectDefaultTab(resolution);
-  if (!tabs[tab]) return { tab, tabs, correctedTo, rows: [] };
+  if (!tabs[tab]) return { tab, tabs, correctedTo, viewer, cards: [] };
 
   const hitQuery =
     tab === 'name'
       ? buildNameHitQuery(viewer, { phrase: resolution.phrase, cursor, limit })
       : buildTermHitQuery(viewer, { ...resolution[tab], cursor, limit });
-  return { tab, tabs, correctedTo, rows: await findHitCards(db, viewer, hitQuery) };
+  return { tab, tabs, correctedTo, viewer, cards: await findHitCards(db, viewer, hitQuery) };
 }
 
-async function searchByScan(db, viewer, { query, requestedTab, cursor, limit }) {
+async function searchByScan(db, request, { query, requestedTab, cursor, limit }) {
+  const viewer = await loadScoredViewer(db, request);
   const tabs = await findTabsByScan(db, query);
   const tab = requestedTab ?? getFirstTabWithResults(tabs);
   const hitQuery = buildScanHitQuery(viewer, { query, tab, cursor, limit });
-  return { tab, tabs, correctedTo: null, rows: await findHitCards(db, viewer, hitQuery) };
+  return { tab, tabs, correctedTo: null, viewer, cards: await findHitCards(db, viewer, hitQuery) };
 }
 
 export async function searchPlaces(db, request) {
   const { q: query, tab: requestedTab, cursor = FIRST_PAGE_CURSOR, limit } = request.query;
-  const viewer = scoredAs(await loadViewer(db, request), cursor.scoring);
   const options = { query, phrase: parsePhrase(query), requestedTab, cursor, limit: limit + 1 };
 
   // The index holds only tokens, so a query such as "&" or an emoji needs the full scan.
   const runSearch = options.phrase.tokens.length > 0 ? searchByIndex : searchByScan;
-  const { rows, ...metadata } = await withFallback(
+  const { viewer, cards, ...metadata } = await withFallback(
     request.log,
-    () => runSearch(db, viewer, options),
-    () => searchByScan(db, viewer, options),
+    () => runSearch(db, request, options),
+    () => searchByScan(db, request, options),
   );
 
-  const cards = rows.map((row) => toPlaceCard(row, viewer));
   const toCursor = ({ textRank, match, id }) => ({ textRank, match, id, scoring: scoringOf(viewer) });
   return { ...metadata, ...toPage(cards, limit, toCursor) };
 }

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { getSubstringKeys } from './ngrams.js';
+import { buildKeyFilter } from './ngrams.js';
 import { buildTermTextRank } from './textRank.js';
 
 export const getLabels = (terms) => terms.map(({ label }) => label);
@@ -17,7 +17,7 @@ export const buildPostingExists = (areaTerms) => sql`
 export const buildTermQuery = (phrase, areaTerms) => sql`
   WITH term AS (
     SELECT DISTINCT ON (kind, label) kind, label, categories, ${buildTermTextRank(phrase)} AS "textRank"
-    FROM search_terms WHERE ngram_keys @> ${getSubstringKeys(phrase)}
+    FROM search_terms WHERE ${buildKeyFilter(phrase)}
     ORDER BY kind, label, "textRank")
   SELECT coalesce(json_agg(t ORDER BY "textRank", label), '[]') FROM term t
   WHERE "textRank" IS NOT NULL

@@ -11,9 +11,16 @@ export const SYNONYM = 6; // cold noodle
 
 export const escapeLike = (text) => text.replace(/[%_\\]/g, '\\$&');
 
+const selectColumn = ({ isInitialsOnly }) => (isInitialsOnly ? sql`initials` : sql`tokens`);
+
+/** SQL for whether a `search_names` or `search_terms` row matches `phrase` at any text rank. */
+export const buildMatchFilter = (phrase) =>
+  sql`replace(${selectColumn(phrase)}, ' ', '') LIKE ALL (${phrase.tokens.map((token) => `%${escapeLike(token)}%`)})`;
+
 /** SQL for the text rank of a `search_names` or `search_terms` row. It is NULL when the row does not match. */
-export function buildTextRank({ tokens, unspacedText, isInitialsOnly }) {
-  const column = isInitialsOnly ? sql`initials` : sql`tokens`;
+export function buildTextRank(phrase) {
+  const { tokens, unspacedText } = phrase;
+  const column = selectColumn(phrase);
   const unspacedColumn = sql`replace(${column}, ' ', '')`;
   const oneExtraPatterns = [`_${escapeLike(unspacedText)}`, `${escapeLike(unspacedText)}_`];
   const buildPatterns = (prefix, suffix) => tokens.map((token) => `%${prefix}${escapeLike(token)}${suffix}%`);
@@ -24,7 +31,7 @@ export function buildTextRank({ tokens, unspacedText, isInitialsOnly }) {
       WHEN ${column} LIKE ALL (${buildPatterns(' ', ' ')}) THEN ${raw(WHOLE_TOKENS)}
       WHEN ${column} LIKE ALL (${buildPatterns(' ', '')}) THEN ${raw(TOKEN_PREFIXES)}
       WHEN ${column} LIKE ALL (${buildPatterns('', '')}) THEN ${raw(SUBSTRINGS)}
-      WHEN ${unspacedColumn} LIKE ALL (${buildPatterns('', '')}) THEN ${raw(ACROSS_TOKENS)}
+      WHEN ${buildMatchFilter(phrase)} THEN ${raw(ACROSS_TOKENS)}
     END`;
 }
 
