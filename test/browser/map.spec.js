@@ -2,23 +2,18 @@ import { colors, mapColors } from '@kinbite/app/theme.js';
 import sql from 'sql-template-tag';
 import { button, checkbox, radio, slider, tab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { expectMapColor, expectSearchCentre, getMap, getNearbyParams, mockPosition } from './support/map.js';
+import {
+  expectMapColor,
+  expectSearchCentre,
+  getMap,
+  getNearbyParams,
+  mockPosition,
+  PIN_PIXEL_COUNT,
+} from './support/map.js';
 
 const CIUDAD_VIEJA = { lat: -34.9075, lng: -56.2035 };
 const CARRASCO = { lat: -34.888, lng: -56.058 };
 const SEOUL = { lat: 37.57, lng: 126.98 };
-// Less than the fill of one pin, and more than anti-aliasing produces by chance.
-const PIN_PIXEL_COUNT = 300;
-
-test('acceptance 7: Map without permission', async ({ kinbite, openApp }) => {
-  const page = await openApp('/map', { as: await kinbite.newDiner(), permissions: [] });
-
-  await expect(page.getByRole('alert')).toContainText('Location is off. Showing the city centre.');
-  await expectSearchCentre(page, kinbite.server.city.centre);
-  await expectMapColor(page, colors.grey, PIN_PIXEL_COUNT);
-  await button(page, 'Open settings').click();
-  await expect(page.getByText('Allow Location')).toBeVisible();
-});
 
 test('without permission, the centre is the last searched area', async ({ kinbite, openApp }) => {
   const diner = await kinbite.newDiner();

@@ -1,59 +1,7 @@
 import { applyTo, openTable } from '../support/tables.js';
-import { button, field, heading, radio, tab } from './support/controls.js';
+import { button, field, heading, radio } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { expectMessages, getCityDate, getTableCards, sendMessage } from './support/mates.js';
-
-test('acceptance 8: Mate request fills', async ({ kinbite, openApp }) => {
-  await kinbite.addPlace({ name: 'Gochu House' });
-  const host = await kinbite.newDiner({ nickname: 'chili_fan', spicySalty: 5 });
-  const guest = await kinbite.newDiner({ nickname: 'soup_season', spicySalty: 4 });
-
-  const hostPage = await openApp('/mates', { as: host });
-  await button(hostPage, 'Find a mate').click();
-  await field(hostPage, 'Restaurant, dish or area').fill('gochu');
-  await hostPage.getByRole('button', { name: 'Gochu House' }).click();
-  await radio(hostPage, '1').click();
-  await field(hostPage, 'Note').fill('The hot pot is for two.');
-  await button(hostPage, 'Post request').click();
-  await expect(heading(hostPage, 'Your table')).toBeVisible();
-
-  const guestPage = await openApp('/mates', { as: guest });
-  await expect(getTableCards(guestPage)).toContainText(/The hot pot is for two.*1 seat left.*Host 92% like you/);
-  await button(guestPage, 'Apply').click();
-
-  await expect(hostPage.getByRole('group', { name: 'soup_season' })).toContainText('92% like you');
-  await button(hostPage, 'Accept').click();
-  await expect(getTableCards(hostPage).last()).toContainText('Full');
-
-  await button(hostPage, 'Chat').click();
-  await sendMessage(hostPage, 'See you at the door');
-  await tab(guestPage, 'My tables (1)').click();
-  await expect(getTableCards(guestPage)).toContainText('Full');
-  await button(guestPage, 'Chat · 1 new').click();
-  await sendMessage(guestPage, '네, 좋아요');
-
-  for (const page of [hostPage, guestPage]) {
-    await expectMessages(page, ['See you at the door', '네, 좋아요']);
-    await expect(page.getByText('58% match for the table')).toBeVisible();
-  }
-});
-
-test('acceptance 11: Own request', async ({ kinbite, openApp }) => {
-  const host = await kinbite.newDiner();
-  const table = await openTable(kinbite, host);
-  const otherPage = await openApp('/mates', { as: await kinbite.newDiner() });
-  await expect(button(otherPage, 'Apply')).toBeVisible();
-
-  const hostPage = await openApp('/mates', { as: host });
-  await expect(getTableCards(hostPage)).toContainText('You host');
-  await expect(button(hostPage, 'Apply')).toHaveCount(0);
-  await hostPage.getByRole('button', { name: table.restaurant.name }).click();
-  await expect(heading(hostPage, 'Your table')).toBeVisible();
-  await expect(button(hostPage, 'Apply')).toHaveCount(0);
-
-  const response = await host.try.post(`/mate-requests/${table.id}/applications`, {});
-  expect(response).toMatchObject({ status: 422, body: { code: 'own_request' } });
-});
+import { getCityDate, getTableCards } from './support/mates.js';
 
 test('the meeting time is entered and shown in the city’s time zone', async ({ kinbite, openApp }) => {
   const place = await kinbite.addPlace();

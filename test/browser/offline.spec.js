@@ -1,9 +1,7 @@
 import { plainPicture } from '../support/reviews.js';
-import { button, field, heading, radio, tab } from './support/controls.js';
+import { button, field, getVisibleCards, heading, radio, tab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { fillQuickReview } from './support/steps.js';
-
-const getVisibleCards = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 
 /** Opens a place as a new diner, then disconnects. */
 async function openPlaceOffline({ kinbite, openApp }) {
@@ -24,25 +22,6 @@ async function restartOffline(page, kinbite, path) {
   await page.context().setOffline(true);
   await page.unrouteAll();
 }
-
-test('acceptance 9: Offline review', async ({ kinbite, openApp }) => {
-  const { diner, page } = await openPlaceOffline({ kinbite, openApp });
-
-  await fillQuickReview(page, 'Fiery stew, huge portions');
-  await button(page, 'Post review').click();
-  await expect(getVisibleCards(page, 'review-card')).toHaveText([/Queued.*Fiery stew/]);
-  await expect(tab(page, 'Quick 1')).toBeVisible();
-  await button(page, 'Back').click();
-  await tab(page, 'Pedia').click();
-  await expect(getVisibleCards(page, 'visit-card')).toHaveText([/Queued.*Fiery stew/]);
-  await expect(page.getByText('Offline. 1 review will send later.')).toBeVisible();
-  expect(await diner.all('/me/visits')).toEqual([]);
-
-  await page.context().setOffline(false);
-  await expect(page.getByText('Queued')).toBeHidden();
-  await expect(getVisibleCards(page, 'visit-card')).toHaveText([/Fiery stew/]);
-  expect(await diner.all('/me/visits')).toMatchObject([{ review: { line: 'Fiery stew, huge portions' } }]);
-});
 
 test('a detailed review keeps its photo through restarts, as a draft and when queued', async ({ kinbite, openApp }) => {
   const { diner, page } = await openPlaceOffline({ kinbite, openApp });

@@ -1,11 +1,9 @@
 import sql from 'sql-template-tag';
 import { withBrokenSearchIndex } from '../support/search.js';
-import { button, checkbox, field, tab } from './support/controls.js';
+import { button, checkbox, field, getVisibleCards, tab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 const SEARCH_FIELD = 'Restaurant, dish or area';
-
-const getVisibleCards = (page) => page.getByTestId('place-card').filter({ visible: true });
 
 async function submitSearch(page, query) {
   await field(page, SEARCH_FIELD).fill(query);
@@ -17,17 +15,6 @@ let diner;
 test.beforeEach(async ({ kinbite }) => {
   await kinbite.addPlace({ name: 'Gochu House', menuKeywords: ['bibimbap'], area: 'Cordón' });
   diner = await kinbite.newDiner();
-});
-
-test('acceptance 6: Search', async ({ openApp }) => {
-  const page = await openApp('/', { as: diner });
-
-  await button(page, SEARCH_FIELD).click();
-  await submitSearch(page, 'bibimbap');
-
-  await expect(tab(page, 'Menu')).toHaveAttribute('aria-selected', 'true');
-  await expect(getVisibleCards(page)).toHaveText([/Gochu House.*On the menu: bibimbap/]);
-  await expect.poll(() => diner.all('/me/searches')).toMatchObject([{ query: 'bibimbap' }]);
 });
 
 test('changing the tab or reloading does not log a search again', async ({ kinbite, openApp }) => {
@@ -51,7 +38,7 @@ test('tapping a recent search repeats it', async ({ openApp }) => {
   await button(page, 'pocitos').click();
 
   await expect(field(page, SEARCH_FIELD)).toHaveValue('pocitos');
-  await expect(getVisibleCards(page).first()).toContainText('In Pocitos');
+  await expect(getVisibleCards(page, 'place-card').first()).toContainText('In Pocitos');
 });
 
 test('recent searches can be removed one by one or all at once', async ({ openApp }) => {
@@ -70,7 +57,7 @@ test('a query with a typo shows the corrected query and its results', async ({ o
   const page = await openApp('/search?q=gochu+huose', { as: diner });
 
   await expect(page.getByText('Showing results for “gochu house”')).toBeVisible();
-  await expect(getVisibleCards(page)).toHaveText([/Gochu House/]);
+  await expect(getVisibleCards(page, 'place-card')).toHaveText([/Gochu House/]);
 });
 
 test('a query without results offers the map', async ({ openApp }) => {
@@ -88,11 +75,11 @@ test('search says "Showing saved places" while its index fails', async ({ kinbit
   await withBrokenSearchIndex(kinbite, async () => {
     await submitSearch(page, 'gochu');
     await expect(page.getByText('Showing saved places')).toBeVisible();
-    await expect(getVisibleCards(page)).toHaveText([/Gochu House/]);
+    await expect(getVisibleCards(page, 'place-card')).toHaveText([/Gochu House/]);
   });
 
   await submitSearch(page, 'bibimbap');
-  await expect(getVisibleCards(page)).toHaveText([/On the menu/]);
+  await expect(getVisibleCards(page, 'place-card')).toHaveText([/On the menu/]);
   await expect(page.getByText('Showing saved places')).toBeHidden();
 });
 
@@ -105,7 +92,7 @@ test('a place bookmarked in the results is listed under "Want to go"', async ({ 
   await button(page, 'Back').click();
 
   await expect(field(page, SEARCH_FIELD)).toBeHidden();
-  await expect(getVisibleCards(page)).toHaveText([/Gochu House/]);
+  await expect(getVisibleCards(page, 'place-card')).toHaveText([/Gochu House/]);
 });
 
 test('a bookmark is set optimistically and rolled back when the server rejects it', async ({ openApp }) => {

@@ -1,25 +1,7 @@
 import { json } from 'node:stream/consumers';
 import { requestDeletion } from '../support/accounts.js';
-import { button, field, heading, radio, tab } from './support/controls.js';
+import { button, field, heading, radio } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-
-test('acceptance 10: Data deletion', async ({ kinbite, openApp }) => {
-  const [author, reader, place] = await Promise.all([kinbite.newDiner(), kinbite.newDiner(), kinbite.addPlace()]);
-  await author.review(place, { line: 'Good dumplings' });
-  const readerPageBefore = await openApp(`/restaurants/${place.id}`, { as: reader });
-  await expect(readerPageBefore.getByText('Good dumplings')).toBeVisible();
-  await readerPageBefore.close();
-
-  const page = await openApp('/me', { as: author });
-  await button(page, 'Settings').click();
-  await button(page, 'Delete my data').click();
-  await button(page.getByRole('dialog'), 'Delete my data').click();
-
-  await expect(heading(page, 'Deletion pending')).toBeInViewport();
-  const readerPageAfter = await openApp(`/restaurants/${place.id}`, { as: reader });
-  await expect(tab(readerPageAfter, 'Quick 0')).toBeVisible();
-  await expect(readerPageAfter.getByText('Good dumplings')).toBeHidden();
-});
 
 test('a pending deletion can be cancelled', async ({ kinbite, openApp }) => {
   const diner = await kinbite.newDiner();

@@ -4,6 +4,8 @@ import sharp from 'sharp';
 // The test browser renders WebGL in software.
 const RENDER_TIMEOUT_MS = 30_000;
 const BYTES_PER_PIXEL = 3;
+// Less than the fill of one pin, and more than anti-aliasing produces by chance.
+export const PIN_PIXEL_COUNT = 300;
 
 export const getMap = (page) => page.getByTestId('map-canvas').filter({ visible: true }).last();
 
