@@ -29,12 +29,13 @@ CREATE TABLE ranked_places (
   chain text COLLATE "C" NOT NULL
 ) WITH (autovacuum_vacuum_scale_factor = 0.002);
 
--- Covering indexes for the rated buckets, the unrated buckets and small circles.
-CREATE INDEX ranked_by_taste ON ranked_places (category, round(sweet_salty), round(spicy_salty), moist)
-  INCLUDE (sweet_salty, spicy_salty, lat, lng, id, number, popularity, hint_code, better_with_company, area)
+-- Covering indexes for the rated buckets, the unrated buckets and small circles. lat and lng are key columns, so
+-- that a bucket scan rejects entries outside a bounding box without building a row.
+CREATE INDEX ranked_by_taste ON ranked_places (category, round(sweet_salty), round(spicy_salty), moist, lat, lng)
+  INCLUDE (sweet_salty, spicy_salty, id, number, popularity, hint_code, better_with_company, area)
   WHERE listed AND moist IS NOT NULL;
-CREATE INDEX ranked_unrated ON ranked_places (category, popularity DESC, hint_code, id)
-  INCLUDE (lat, lng, number, better_with_company, area)
+CREATE INDEX ranked_unrated ON ranked_places (category, popularity DESC, hint_code, id, lat, lng)
+  INCLUDE (number, better_with_company, area)
   WHERE listed AND moist IS NULL;
 CREATE INDEX ranked_by_position ON ranked_places USING spgist (point(lng, lat))
   INCLUDE (lat, lng, id, number, popularity, hint_code, better_with_company, sweet_salty, spicy_salty, moist, category)

@@ -65,7 +65,7 @@ const buildRatedSource = ({ profile: { sweetSalty, spicySalty, moist } }, condit
       WHERE max_moist_gap >= 0 AND listed AND r.category = c.category
         AND round(sweet_salty) = sweet AND round(spicy_salty) = spicy
         AND moist BETWEEN ${moist} - max_moist_gap AND ${moist} + max_moist_gap
-        AND (gap <= max_gap AND ${condition}) IS TRUE
+        AND gap <= max_gap AND ${condition}
       OFFSET 0) place`;
 
 /** Unrated places of one category all have the same match, so the first `limit` in tie order are sufficient. */
@@ -73,7 +73,7 @@ function buildUnratedSource({ profile }, condition, { limit, minMatch }) {
   const rowLimit = hideInteger(limit);
   const bucket = sql`
     SELECT id, number, popularity, hint_code FROM ranked_places r
-    WHERE listed AND moist IS NULL AND r.category = c.category AND (${condition}) IS TRUE`;
+    WHERE listed AND moist IS NULL AND r.category = c.category AND ${condition}`;
   return sql`
     SELECT place.*, match_percent(NULL, weight) FROM categories c, LATERAL (
       (${bucket} ORDER BY popularity DESC, hint_code, id LIMIT ${rowLimit})
@@ -84,12 +84,17 @@ function buildUnratedSource({ profile }, condition, { limit, minMatch }) {
     WHERE match_percent(NULL, weight) >= ${minMatch}`;
 }
 
-/**
- * Reads only the buckets that can contain a match of `minMatch` or more. The filters are wrapped in IS TRUE, which
- * keeps the planner from choosing a filter's own index.
- */
+/** IS TRUE keeps the planner from choosing a filter's own index. The ranges are conditions on the bucket's index. */
+function buildBucketFilter(viewer, filters) {
+  const condition = sql`(${buildFilter(viewer, filters)}) IS TRUE`;
+  if (!filters.circle) return condition;
+  const { west, south, east, north } = getBoundingBox(filters.circle);
+  return sql`lat BETWEEN ${south} AND ${north} AND lng BETWEEN ${west} AND ${east} AND ${condition}`;
+}
+
+/** Reads only the buckets that can contain a match of `minMatch` or more. */
 export function scanBuckets(db, viewer, filters, { weights, limit, minMatch, includesUnrated }) {
-  const condition = buildFilter(viewer, filters);
+  const condition = buildBucketFilter(viewer, filters);
   const source = sql`
     WITH categories AS MATERIALIZED (
       SELECT key AS category, value::int AS weight, max_taste_gap(${minMatch}, value::int) AS max_gap

@@ -4,7 +4,7 @@ import { isFullScanCheaper, scanAllPlaces, scanBuckets } from './matchQueries.js
 
 // These heuristics affect how many rows are read, never the result. A window is a range of match points below the
 // highest possible match. Taste has three axes, so the number of places in a window grows as its cube.
-const getInitialWindow = (limit, isFiltered) => Math.round(Math.cbrt(limit) * (isFiltered ? 2.1 : 1.3));
+const getInitialWindow = (limit, isFiltered) => Math.round(Math.cbrt(limit) * (isFiltered ? 2.4 : 1.3));
 const widenWindow = (window, rowCount, limit) => Math.ceil(window * Math.cbrt((2 * limit) / (rowCount + 0.1)));
 
 /** Scans the buckets just below the highest possible match, and widens the window until it has `limit` places. */
