@@ -16,23 +16,6 @@ ALTER TABLE restaurants
   ADD moist float8 GENERATED ALWAYS AS (moist_sum::float8 / nullif(detailed_count, 0)) STORED,
   ADD better_with_company boolean GENERATED ALWAYS AS (together_count > alone_count) STORED;
 
--- For a statement's trigger: a query for the visible rows that went, with sign -1, and that came, with sign 1.
--- Triggers EXECUTE it, which plans each time, since a statement may hold one row or a million.
-CREATE FUNCTION visible_changes(operation text) RETURNS text LANGUAGE sql STABLE
-  RETURN concat_ws(' UNION ALL ',
-    CASE WHEN operation <> 'INSERT' THEN 'SELECT -1 AS sign, * FROM old_rows WHERE visible' END,
-    CASE WHEN operation <> 'DELETE' THEN 'SELECT 1 AS sign, * FROM new_rows WHERE visible' END);
-
--- A trigger that sees a statement's rows can serve only one kind of statement, so each counter needs three.
-CREATE PROCEDURE count_changes(counted regclass, counter name) LANGUAGE plpgsql AS $$
-BEGIN
-  EXECUTE format('
-    CREATE TRIGGER %2$s_on_insert AFTER INSERT ON %1$s REFERENCING NEW TABLE new_rows EXECUTE FUNCTION %2$I();
-    CREATE TRIGGER %2$s_on_delete AFTER DELETE ON %1$s REFERENCING OLD TABLE old_rows EXECUTE FUNCTION %2$I();
-    CREATE TRIGGER %2$s_on_update AFTER UPDATE ON %1$s REFERENCING OLD TABLE old_rows NEW TABLE new_rows
-      EXECUTE FUNCTION %2$I()', counted, counter);
-END $$;
-
 -- Runs `template` after each INSERT, UPDATE and DELETE statement on `source_table`. Its %s becomes a query for the
 -- statement's visible rows: the old ones with `sign` -1, the new ones with `sign` 1. The transition tables differ by
 -- operation, so each operation gets its own function, whose static SQL is planned once per connection.

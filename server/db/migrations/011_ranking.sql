@@ -95,13 +95,13 @@ CREATE TABLE diner_ratings (
   ratings json NOT NULL
 );
 
-CREATE FUNCTION update_diner_ratings() RETURNS trigger LANGUAGE plpgsql AS $$
+CALL create_change_triggers('reviews', 'update_diner_ratings', $sql$
 DECLARE
   author_id uuid;
 BEGIN
-  FOR author_id IN EXECUTE format('
+  FOR author_id IN
     SELECT DISTINCT user_id FROM (%s) changes GROUP BY user_id, id, taste_score, revisit HAVING sum(sign) <> 0
-    ORDER BY user_id', visible_changes(TG_OP))
+    ORDER BY user_id
   LOOP
     -- The row lock serializes a moderator's change with the author's own. A purged author has no row.
     PERFORM FROM users WHERE id = author_id FOR NO KEY UPDATE;
@@ -115,9 +115,8 @@ BEGIN
     JOIN restaurants r ON r.id = restaurant_id
     ON CONFLICT (user_id) DO UPDATE SET ratings = excluded.ratings;
   END LOOP;
-  RETURN NULL;
-END $$;
-CALL count_changes('reviews', 'update_diner_ratings');
+END
+$sql$);
 
 -- The inverse of match_percent: the largest gap that still rounds to `match`, plus an epsilon for floating point.
 CREATE FUNCTION max_taste_gap(match integer, weight integer) RETURNS float8 LANGUAGE sql IMMUTABLE
