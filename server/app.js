@@ -37,6 +37,10 @@ export function buildServer({ settings, city, db, mailer, clock = systemClock, n
     request.now = clock.now();
   });
 
+  // A phone's HTTP cache would otherwise persist private responses, and URLs that hold coordinates.
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   // Sessions are bearer tokens, never cookies, so another origin has nothing to borrow.
   app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });

@@ -35,11 +35,14 @@ export function write({ prepare, change, answer = (tx, id) => ({ id }), status =
     const { db, settings, spend } = request.server;
     const scope = idempotencyScope(request);
 
-    await spend(limit, request.diner.id).catch(async (refusal) => {
-      if (!scope || !(await earlierResult(db, scope))) throw refusal;
-    });
+    const isReplay = async () => Boolean(scope && (await earlierResult(db, scope)));
 
-    const prepared = await prepare?.(request);
+    await spend(limit, request.diner.id).catch(async (refusal) => {
+      if (!(await isReplay())) throw refusal;
+    });
+    // A replay is exempt from the rate limit, so it must not repeat the slow work.
+    const prepared = prepare && !(await isReplay()) ? await prepare(request) : undefined;
+
     const attempt = () =>
       db.transaction(async (tx) => {
         const standing = await lockDiner(tx, request.diner.id);
