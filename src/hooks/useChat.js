@@ -12,10 +12,10 @@ import { useWrite } from './useWrite.js';
 
 const subscribeToAppFocus = (listener) => focusManager.subscribe(listener);
 
-/** Returns the union of both lists, deduplicated and sorted by `seq`. */
-function mergeMessages(historyMessages, socketMessages) {
+/** Returns the union of both lists, deduplicated and sorted by `seq`, without the messages in `hiddenIds`. */
+function mergeMessages(historyMessages, socketMessages, hiddenIds) {
   const messagesBySeq = new Map([...historyMessages, ...socketMessages].map((message) => [message.seq, message]));
-  return [...messagesBySeq.values()].sort((a, b) => a.seq - b.seq);
+  return [...messagesBySeq.values()].filter(({ id }) => !hiddenIds.includes(id)).sort((a, b) => a.seq - b.seq);
 }
 
 /** Marks messages up to `seq` as read while the chat is visible, with at most one request in flight. */
@@ -45,7 +45,10 @@ export function useChat({ id: requestId, chat: { readOnly } }) {
   const roomState = useStore(room.store);
 
   const history = usePagedQuery(`/mate-requests/${requestId}/messages`, { staleTime: 0 });
-  const messages = useMemo(() => mergeMessages(history.items, roomState.messages), [history.items, roomState.messages]);
+  const messages = useMemo(
+    () => mergeMessages(history.items, roomState.messages, roomState.hiddenIds),
+    [history.items, roomState.messages, roomState.hiddenIds],
+  );
   const lastSeq = messages.at(-1)?.seq ?? 0;
   useReadReceipt(requestId, lastSeq);
 

@@ -9,12 +9,12 @@ const roomsInView = new Set();
 export const isRoomInView = (requestId) => roomsInView.has(requestId);
 
 /**
- * The live side of one table's chat. `messages` came over the socket, in order. `outgoing` are the diner's own until
- * the server sends them back, and one that it refused has an `error`. `onChanged` is called when the server says that
- * the room is no longer what it was: closed, read-only or not theirs.
+ * The socket state of one table's chat. `messages` arrived in order, and `hiddenIds` lists the messages to omit.
+ * `outgoing` holds the diner's messages until their echo, with an `error` if the server rejected one.
+ * `onChanged` is called when the chat is closed, turns read-only or denies access.
  */
 export function createChatRoom(services, { requestId, onChanged }) {
-  const store = createStore(() => ({ connected: false, dropped: false, messages: [], outgoing: [] }));
+  const store = createStore(() => ({ connected: false, dropped: false, messages: [], hiddenIds: [], outgoing: [] }));
   const { getState, setState } = store;
   const unanswered = () => getState().outgoing.filter(({ error }) => !error);
   const outgoingBut = (clientId) => getState().outgoing.filter((message) => message.clientId !== clientId);
@@ -41,6 +41,7 @@ export function createChatRoom(services, { requestId, onChanged }) {
       });
       if (code === 'read_only') onChanged();
     },
+    hidden: ({ ids }) => setState({ hiddenIds: ids }),
     closed: () => onChanged(),
   };
 

@@ -1,4 +1,5 @@
 import { joinChat } from '../support/chat.js';
+import { targetOf } from '../support/reports.js';
 import { tableForTwo } from '../support/tables.js';
 import { button, field, tab } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
@@ -40,6 +41,17 @@ test('a reconnect with an expired token shows each missed message once', async (
   await sendMessage(page, 'Back again');
 
   await expectMessages(page, ['Hello', 'One', 'Two', 'Back again']);
+});
+
+test('a message that a moderator hides is removed from the open chat', async ({ kinbite, openApp }) => {
+  const { page, hostClient } = await openChat({ kinbite, openApp }, ['Hello']);
+  const moderator = await kinbite.newModerator();
+  const message = await hostClient.say('Rude');
+  await expectMessages(page, ['Hello', 'Rude']);
+
+  await moderator.post('/moderation/hides', targetOf('message', message));
+
+  await expectMessages(page, ['Hello']);
 });
 
 test('the input is removed 24 hours after the meal', async ({ kinbite, openApp }) => {

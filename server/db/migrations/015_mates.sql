@@ -9,6 +9,8 @@ CREATE TABLE mate_requests (
   visibility text NOT NULL DEFAULT 'visible' CHECK (visibility IN ('visible', 'hidden')),
   -- The number of its latest message. It is raised under the row's lock, so messages commit in their order.
   last_seq integer NOT NULL DEFAULT 0,
+  -- Incremented when the set of its hidden messages may have changed.
+  hidden_version integer NOT NULL DEFAULT 0,
   -- Copies from the restaurant, so that one index answers the board with any filter.
   category text NOT NULL,
   lat double precision NOT NULL,
@@ -69,6 +71,29 @@ CREATE VIEW readable_messages AS
   FROM chat_members m JOIN chat_messages c ON c.request_id = m.request_id AND c.seq > m.joined_after_seq
   WHERE is_visible(c.visibility, c.sender_id);
 
+CREATE FUNCTION track_message_visibility() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE mate_requests SET hidden_version = hidden_version + 1 WHERE id = NEW.request_id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER track_visibility AFTER UPDATE OF visibility ON chat_messages
+  FOR EACH ROW EXECUTE FUNCTION track_message_visibility();
+
+-- Memberships are included because the user's first message in a chat may be uncommitted.
+CREATE FUNCTION track_sender_visibility() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE mate_requests SET hidden_version = hidden_version + 1 WHERE id IN (
+    SELECT id FROM mate_requests
+    WHERE id IN (SELECT request_id FROM chat_messages WHERE sender_id = NEW.id
+                 UNION SELECT request_id FROM chat_members WHERE user_id = NEW.id)
+    ORDER BY id FOR NO KEY UPDATE);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER track_sender_visibility AFTER UPDATE OF banned, deletion_requested_at ON users FOR EACH ROW
+  WHEN (OLD IS DISTINCT FROM NEW) EXECUTE FUNCTION track_sender_visibility();
+
 CREATE TABLE notice_toggles (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   toggles jsonb NOT NULL
@@ -80,7 +105,8 @@ BEGIN
   PERFORM pg_notify('chat', to_jsonb(OLD) ->> TG_ARGV[0]);
   RETURN NULL;
 END $$;
-CREATE TRIGGER wake_chat AFTER UPDATE OF last_seq, status ON mate_requests FOR EACH ROW EXECUTE FUNCTION wake_chat('id');
+CREATE TRIGGER wake_chat AFTER UPDATE OF last_seq, hidden_version, status ON mate_requests
+  FOR EACH ROW EXECUTE FUNCTION wake_chat('id');
 CREATE TRIGGER wake_chat AFTER DELETE ON chat_members FOR EACH ROW EXECUTE FUNCTION wake_chat('user_id');
 CREATE TRIGGER wake_chat AFTER DELETE ON sessions FOR EACH ROW EXECUTE FUNCTION wake_chat('user_id');
 CREATE TRIGGER wake_chat AFTER UPDATE OF banned, deletion_requested_at ON users

@@ -3,13 +3,13 @@ import { listen } from '../../db/listen.js';
 import { findDeliveries } from './queries.js';
 
 const READERS_PER_QUERY = 200;
-const MESSAGES_PER_TURN = 50;
+const MESSAGES_PER_BATCH = 50;
 const RETRY_MS = 500;
 
 /**
  * Feeds this process's sockets from the database. A NOTIFY only says whom to look at: each reader is sent whatever
  * follows the last message that it got, so a lost or repeated NOTIFY can neither drop nor double a message.
- * A reader is `{ requestId, userId, sessionId, seq, send(event), close(reason) }`.
+ * A reader is `{ requestId, userId, sessionId, seq, hiddenVersion, send(event), close(reason) }`.
  */
 export function startDelivery({ db, settings, log }) {
   const readersByTopic = new Map();
@@ -36,24 +36,23 @@ export function startDelivery({ db, settings, log }) {
   }
 
   async function deliver(readers) {
-    const turns = readers.map((reader) => ({ reader, messages: [] }));
-    for (const { index, reasonToClose, cancelled, ...message } of await findDeliveries(
-      db,
-      readers,
-      MESSAGES_PER_TURN,
-    )) {
-      Object.assign(turns[index], { reasonToClose, cancelled });
-      if (message.id) turns[index].messages.push(message);
+    const batches = readers.map((reader) => ({ reader, messages: [] }));
+    const rows = await findDeliveries(db, readers, MESSAGES_PER_BATCH);
+    for (const { index, closeReason, cancelled, hiddenVersion, hiddenIds, ...message } of rows) {
+      Object.assign(batches[index], { closeReason, cancelled, hiddenVersion, hiddenIds });
+      if (message.id) batches[index].messages.push(message);
     }
-    turns.forEach(takeTurn);
+    batches.forEach(sendBatch);
   }
 
-  function takeTurn({ reader, messages, reasonToClose, cancelled }) {
-    if (reasonToClose) return reader.close(reasonToClose);
+  function sendBatch({ reader, messages, closeReason, cancelled, hiddenVersion, hiddenIds }) {
+    if (closeReason) return reader.close(closeReason);
+    if (hiddenIds) reader.send({ type: 'hidden', ids: hiddenIds });
+    reader.hiddenVersion = hiddenVersion;
     const flushed = messages.map((message) => reader.send({ type: 'message', ...message })).at(-1);
     reader.seq = messages.at(-1)?.seq ?? reader.seq;
-    // A long backlog goes out only as fast as the socket takes it.
-    if (messages.length === MESSAGES_PER_TURN) flushed.then(() => wake([reader]));
+    // Backpressure: the next batch of a backlog waits until this one is flushed.
+    if (messages.length === MESSAGES_PER_BATCH) flushed.then(() => wake([reader]));
     else if (cancelled) reader.close('cancelled');
   }
 

@@ -5,13 +5,15 @@ const messageColumns = sql`
   c.id, c.request_id, c.seq, c.sender_id, c.client_id, c.text, c.sent_at,
   (SELECT nickname FROM users WHERE id = c.sender_id) AS sender_nickname`;
 
-/** Why a session has no place in `mate_requests t`'s room, or null while it has. */
-const reasonToClose = (sessionId) => sql`
+/** SQL for the reason why the session `sessionId` has no access to the chat of `mate_requests t`, or NULL. */
+const buildCloseReason = (sessionId) => sql`
   CASE WHEN NOT EXISTS (SELECT FROM sessions s JOIN visible_users u ON u.id = s.user_id WHERE s.id = ${sessionId})
          THEN 'signed_out'
        WHEN NOT EXISTS (SELECT FROM sessions s JOIN chat_members m USING (user_id)
                         WHERE s.id = ${sessionId} AND m.request_id = t.id)
-         THEN 'left' END`;
+         THEN 'left'
+       WHEN NOT EXISTS (SELECT FROM visible_users WHERE id = t.host_id)
+         THEN 'cancelled' END`;
 
 export const findRoom = (db, requestId, userId) =>
   db.row(sql`
@@ -20,7 +22,7 @@ export const findRoom = (db, requestId, userId) =>
     WHERE m.request_id = ${requestId} AND m.user_id = ${userId}`);
 
 export const isInRoom = (db, requestId, sessionId) =>
-  db.value(sql`SELECT ${reasonToClose(sessionId)} IS NULL FROM mate_requests t WHERE t.id = ${requestId}`);
+  db.value(sql`SELECT ${buildCloseReason(sessionId)} IS NULL FROM mate_requests t WHERE t.id = ${requestId}`);
 
 export const findHistory = (db, { requestId, userId, cursor, limit }) =>
   db.rows(sql`
@@ -30,16 +32,24 @@ export const findHistory = (db, { requestId, userId, cursor, limit }) =>
     LIMIT ${limit + 1}`);
 
 /**
- * What each reader is due, by their index: a row for each next message, or one without a message. One statement
- * checks their session and seat and reads the messages, so nothing written after they left can reach them.
+ * Returns a row for each of the next `limit` messages of each reader, or one row without a message. `index` is the
+ * reader's index, and `hiddenIds` is null while its `hiddenVersion` is current. One statement checks access and reads
+ * the messages, so a reader gets nothing that was written after it lost access.
  */
 export function findDeliveries(db, readers, limit) {
-  const all = (key) => readers.map((reader) => reader[key]);
+  const pluck = (key) => readers.map((reader) => reader[key]);
   return db.rows(sql`
-    SELECT reader.number::int - 1 AS index, ${reasonToClose(sql`reader.session_id`)} AS reason_to_close,
-      t.status = 'cancelled' AS cancelled, next.*
-    FROM unnest(${all('requestId')}::uuid[], ${all('userId')}::uuid[], ${all('sessionId')}::uuid[], ${all('seq')}::int[])
-      WITH ORDINALITY AS reader (request_id, user_id, session_id, seq, number)
+    SELECT reader.number::int - 1 AS index, ${buildCloseReason(sql`reader.session_id`)} AS close_reason,
+      t.status = 'cancelled' AS cancelled, t.hidden_version,
+      CASE WHEN t.hidden_version <> reader.hidden_version THEN ARRAY(
+        SELECT c.id FROM chat_members m JOIN chat_messages c USING (request_id)
+        WHERE request_id = t.id AND m.user_id = reader.user_id AND c.seq > m.joined_after_seq
+          AND NOT is_visible(c.visibility, c.sender_id)
+        ORDER BY c.seq) END AS hidden_ids,
+      next.*
+    FROM unnest(${pluck('requestId')}::uuid[], ${pluck('userId')}::uuid[], ${pluck('sessionId')}::uuid[],
+                ${pluck('seq')}::int[], ${pluck('hiddenVersion')}::int[])
+      WITH ORDINALITY AS reader (request_id, user_id, session_id, seq, hidden_version, number)
     LEFT JOIN mate_requests t ON t.id = reader.request_id
     LEFT JOIN LATERAL (
       SELECT ${messageColumns} FROM readable_messages c

@@ -49,6 +49,7 @@ export async function serveSocket(socket, request, delivery) {
     userId: diner.id,
     sessionId: diner.sessionId,
     seq: query.after,
+    hiddenVersion: 0,
     send: (event) => sendEvent(socket, event),
     close(reason) {
       sendEvent(socket, { type: 'closed', reason });
