@@ -12,4 +12,10 @@ export const share = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+
+  async download({ name, type, url, headers }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+    await share.file({ name, type, contents: await response.blob() });
+  },
 };

@@ -14,4 +14,10 @@ export const share = {
     file.write(contents);
     await shareAsync(file.uri, { mimeType: type });
   },
+
+  /** Streams `url` to a file and shares it, for a response that may not fit in memory. */
+  async download({ name, type, url, headers }) {
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { headers, idempotent: true });
+    await shareAsync(file.uri, { mimeType: type });
+  },
 };

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { keyOf } from '../services/cache.js';
 import { useParts } from '../utils/parts.js';
 import { showToast } from '../utils/toast.js';
@@ -30,14 +31,21 @@ export function useSignOutEverywhere() {
 }
 
 export function useDownloadData() {
-  const { api } = useServices();
+  const { t } = useTranslation();
+  const { api, refreshSession, session } = useServices();
   const { share } = useParts();
 
   return useMutation({
     async mutationFn() {
-      const contents = JSON.stringify(await api.get('/me/export'), null, 2);
-      await share.file({ name: 'kinbite-data.json', type: 'application/json', contents });
+      // A native download bypasses the axios interceptor that would renew an expired token.
+      await refreshSession();
+      await share.download({
+        name: 'kinbite-data.json',
+        type: 'application/json',
+        url: api.getUri({ url: '/me/export' }),
+        headers: { Authorization: `Bearer ${session.getState().accessToken}` },
+      });
     },
-    onError: (error) => showToast(error.message, 'error'),
+    onError: () => showToast(t('settings:download.failed'), 'error'),
   });
 }

@@ -9,8 +9,8 @@ export const EXPORT_SECTIONS = {
   savedPlaces: { table: 'saved_places', owner: 'user_id' },
   visits: { table: 'visits', owner: 'user_id' },
   reviews: { table: 'reviews', owner: 'user_id' },
-  // In full size they could outgrow a phone's memory.
-  photos: { table: 'photos', owner: 'user_id', columns: 'id, review_id, thumbnail, created_at' },
+  // `generateExport` reads the images one at a time.
+  photos: { table: 'photos', owner: 'user_id', columns: 'id, review_id, created_at' },
   likes: { table: 'review_likes', owner: 'user_id' },
   mateRequests: { table: 'mate_requests', owner: 'host_id' },
   mateApplications: { table: 'mate_applications', owner: 'applicant_id' },

@@ -32,5 +32,7 @@ export async function deleteUser(tx, userId) {
 export const findOwnRows = (db, { table, owner, columns = '*' }, userId) =>
   db.rows(sql`SELECT ${raw(columns)} FROM ${raw(table)} WHERE ${raw(owner)} = ${userId}`);
 
+export const findPhotoImage = (db, id) => db.value(sql`SELECT image FROM photos WHERE id = ${id}`);
+
 export const findPlaceNames = (db, ids) =>
   db.rows(sql`SELECT id, name, address FROM restaurants WHERE id = ANY (${ids})`);

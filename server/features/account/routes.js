@@ -1,9 +1,10 @@
+import { Readable } from 'node:stream';
 import { DAYS_UNTIL_PURGE } from '@kinbite/rules/deletion';
 import { z } from 'zod';
 import { write } from '../../http/write.js';
 import { answerWithMe, meSchema } from '../taste/me.js';
 import { callDeletionOff, requestDeletion } from './deletion.js';
-import { exportAccount } from './export.js';
+import { generateExport } from './export.js';
 
 const EXPORTS = { name: 'account-exports', times: 20, minutes: 60 };
 
@@ -30,9 +31,10 @@ export default async function accountRoutes(app) {
       summary: 'Everything that is stored of the diner',
       response: { 200: z.looseObject({ exportedAt: z.date() }) },
     },
-    async handler({ diner, now }) {
+    async handler({ diner, now }, reply) {
       await app.spend(EXPORTS, diner.id);
-      return exportAccount(app.db, diner.id, now);
+      const stream = Readable.from(generateExport(app.db, diner.id, now), { objectMode: false });
+      return reply.type('application/json; charset=utf-8').send(stream);
     },
   });
 }
