@@ -11,6 +11,9 @@ import { OSM_SOURCE } from '../places/source.js';
 import { Tally } from '../places/Tally.js';
 import { sourceFeatures } from './sourceFeatures.js';
 
+// Not the city's credit, which also names the schema of the map's tiles.
+const CREDIT = '© OpenStreetMap contributors, ODbL, December 2017';
+
 const [folder] = program.argument('<folder>', 'real-world/osm-qa-montevideo of @mapbox/mvt-fixtures').parse().args;
 const city = await readCity(BUNDLED_CITY_FILE);
 const table = tableFromFeatures({ features: sourceFeatures(folder) });
@@ -22,6 +25,6 @@ for await (const { status, sourceId, keys, providerId, ...place } of parsePlaces
 }
 
 // One place to a line, so that a diff shows what a change to the lexicon did.
-const head = `"source": "${OSM_SOURCE}", "credit": ${JSON.stringify(city.credit)}`;
+const head = `"source": "${OSM_SOURCE}", "credit": "${CREDIT}"`;
 await writeFile(BUNDLED_PLACES_FILE, `{${head}, "places": [\n${lines.sort().join(',\n')}\n]}\n`);
 console.log(describeTally(tally));
