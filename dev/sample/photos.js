@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { developPhoto } from '@kinbite/server/features/photos/develop.js';
 import sharp from 'sharp';
 
+// Importing developPhoto blocks the SVG loader in this process.
+sharp.unblock({ operation: ['VipsForeignLoadSvg'] });
+
 const TABLES = ['#c89f6e', '#37505c', '#e6dccb'];
 const CENTRE = { x: 480, y: 360 };
 

@@ -2,9 +2,12 @@ import { PHOTO_SIDE } from '@kinbite/rules/reviews';
 import sharp from 'sharp';
 import { Refusal } from '../../http/refusal.js';
 
-const FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 50;
 const THUMBNAIL_SIDE = 360;
+
+// Reading the header of an SVG parses all of it, which takes hundreds of megabytes. This applies to the whole process.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
 
 function refuseUnreadable(cause) {
   throw new Refusal('reviews:not_a_photo', { cause });
@@ -13,8 +16,7 @@ function refuseUnreadable(cause) {
 /** Makes an upright JPEG and its thumbnail. Both are encoded anew, so none of the upload's metadata is in them. */
 export async function developPhoto(upload) {
   // This reads the header alone, however many pixels it promises.
-  const { format, width, height } = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
-  if (!FORMATS.includes(format)) refuseUnreadable();
+  const { width, height } = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw new Refusal('reviews:too_many_pixels', { values: { megapixels: MAX_MEGAPIXELS } });
   }
