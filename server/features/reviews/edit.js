@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { invalidInput, orNotFound } from '../../http/refusal.js';
 import { relearn } from '../taste/relearn.js';
 import { deleteOwnReview, findReview, findReviewsOfVisits, updateReview } from './queries.js';
@@ -20,11 +21,18 @@ export async function editVisitReview(tx, request) {
   return applyChanges(tx, requireOwnReview(review, request.diner), request);
 }
 
-async function applyChanges(tx, review, { diner, body: changes, now }) {
-  const detail = DETAILS.find((field) => field in changes);
-  if (detail && review.kind === 'quick') throw invalidInput({ [detail]: 'Only a detailed review has this' });
+function validateDetails(review, edited) {
+  for (const field of DETAILS) {
+    if (isDeepStrictEqual(edited[field], review[field])) continue;
+    if (review.kind === 'quick') throw invalidInput({ [field]: 'Only a detailed review has this' });
+    if (edited[field] === null) throw invalidInput({ [field]: 'A detailed review requires this' });
+  }
+}
 
-  const edited = { ...review, ...changes, userId: diner.id, editedAt: now };
+async function applyChanges(tx, review, { body: changes, now }) {
+  const edited = { ...review, ...changes, editedAt: now };
+  validateDetails(review, edited);
+
   await updateReview(tx, edited);
   await settleReview(tx, edited, now);
   return review.id;

@@ -3,8 +3,8 @@ import sql from 'sql-template-tag';
 
 /** A review as the API gives it, from `reviews v` and its author `u`. */
 export const reviewColumns = sql`
-  v.id, v.restaurant_id, v.kind, v.revisit, v.taste_score, v.line, v.company, v.body, v.photo_urls, v.like_count,
-  v.status, v.written_on::text, v.created_at, v.edited_at,
+  v.id, v.user_id, v.restaurant_id, v.kind, v.revisit, v.taste_score, v.line, v.company, v.body, v.photo_urls,
+  v.like_count, v.status, v.written_on::text, v.created_at, v.edited_at,
   json_build_object('id', u.id, 'nickname', u.nickname) AS author,
   CASE v.kind WHEN 'detailed' THEN
     json_build_object('sweetSalty', v.sweet_salty, 'spicySalty', v.spicy_salty, 'moist', v.moist) END AS axes`;

@@ -26,10 +26,13 @@ export const newReviewSchema = z.discriminatedUnion('kind', [
   fullReviewSchema.extend({ ...occasion, kind: z.literal('detailed') }),
 ]);
 
-export const reviewChangesSchema = fullReviewSchema.partial();
+// Nullable, so that a client can send a quick review back as it was read.
+const { axes, body } = fullReviewSchema.shape;
+export const reviewChangesSchema = fullReviewSchema.extend({ axes: axes.nullable(), body: body.nullable() }).partial();
 
 const reviewSchema = z.object({
   id: z.string(),
+  userId: z.string(),
   restaurantId: z.string(),
   author: z.object({ id: z.string(), nickname: z.string() }),
   kind: z.enum(REVIEW_KINDS),
