@@ -14,9 +14,9 @@ export async function* findChangedPlaces(tx, { source, wholeList }) {
     WITH closures AS (
       SELECT provider_id FROM incoming WHERE status = 'closed' AND recognised
       UNION SELECT provider_id FROM listings WHERE ${wholeList} AND source = ${source}
-      EXCEPT SELECT provider_id FROM incoming WHERE status <> 'closed' AND recognised
+      EXCEPT SELECT provider_id FROM incoming WHERE status <> 'closed' AND (recognised OR is_new)
     ), updates AS (
-      SELECT provider_id, details FROM incoming WHERE status = 'open'
+      SELECT provider_id, details FROM incoming WHERE status = 'open' AND NOT is_new
       UNION ALL
       SELECT provider_id, '{"closed": true}' FROM closures JOIN restaurants USING (provider_id) WHERE in_city
     )

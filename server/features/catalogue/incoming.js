@@ -3,12 +3,16 @@ import { keysOf, POSITION_TOLERANCE_DEGREES } from './identity.js';
 
 // An import's working table, `incoming`, holds its rows so that memory need not.
 
-export const openIncoming = (tx) =>
-  tx.run(sql`
+export async function createStagingTables(tx) {
+  await tx.run(sql`
     CREATE TEMPORARY TABLE incoming (
       number serial, status text, provider_id text, source_id text, name_key text, address_key text,
-      lat float8, lng float8, details jsonb, recognised boolean
+      lat float8, lng float8, details jsonb, recognised boolean, is_new boolean
     ) ON COMMIT DROP`);
+  await tx.run(sql`CREATE TEMPORARY TABLE listed_keys (key text COLLATE "C" PRIMARY KEY) ON COMMIT DROP`);
+  await tx.run(sql`
+    INSERT INTO listed_keys SELECT name_key FROM listings UNION SELECT source_id FROM listings WHERE source_id IS NOT NULL`);
+}
 
 function toRow(place) {
   const { status = 'open', providerId, sourceId, keys = keysOf(place) } = place;
@@ -17,12 +21,30 @@ function toRow(place) {
   return { status, providerId, sourceId, name: keys.name, address: keys.address, lat, lng, details };
 }
 
-export const addIncoming = (tx, places) =>
-  tx.run(sql`
-    INSERT INTO incoming (status, provider_id, source_id, name_key, address_key, lat, lng, details, recognised)
-    SELECT *, (SELECT true FROM restaurants WHERE provider_id = "providerId") IS TRUE
-    FROM jsonb_to_recordset(${JSON.stringify(places.map(toRow))}) AS place (
-      status text, "providerId" text, "sourceId" text, name text, address text, lat float8, lng float8, details jsonb)`);
+/**
+ * Inserts `places` into `incoming`, and returns the details of the open ones that cannot be a stored place:
+ * each of SIGNS requires a listing with the same name key or source id.
+ */
+export async function stagePlaces(tx, places) {
+  const rows = places.map(toRow);
+  const newProviderIds = await tx.values(sql`
+    WITH place AS MATERIALIZED (
+      SELECT *, (SELECT true FROM restaurants WHERE provider_id = "providerId") IS TRUE AS is_stored
+      FROM jsonb_to_recordset(${JSON.stringify(rows)}) AS place (
+        status text, "providerId" text, "sourceId" text, name text, address text, lat float8, lng float8, details jsonb)
+    ), inserted AS (
+      INSERT INTO incoming (status, provider_id, source_id, name_key, address_key, lat, lng, details, recognised, is_new)
+      SELECT *, status = 'open' AND NOT is_stored
+        AND (SELECT true FROM listed_keys WHERE key = name) IS NULL
+        AND (SELECT true FROM listed_keys WHERE key = "sourceId") IS NULL
+      FROM place
+      RETURNING provider_id, is_new
+    )
+    SELECT provider_id FROM inserted WHERE is_new`);
+
+  const openRows = new Map(rows.filter(({ status }) => status === 'open').map((row) => [row.providerId, row]));
+  return newProviderIds.map((providerId) => ({ providerId, outcome: 'added', ...openRows.get(providerId).details }));
+}
 
 const POSITIONS_MATCH = sql`abs(i.lat - l.lat) < ${POSITION_TOLERANCE_DEGREES} AND abs(i.lng - l.lng) < ${POSITION_TOLERANCE_DEGREES}`;
 
