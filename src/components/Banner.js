@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../theme.js';
+import { useAnnouncement } from '../utils/useAnnouncement.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
 import Text from './Text.js';
@@ -12,8 +13,10 @@ const TONES = {
   error: { icon: 'alert-circle-outline', color: colors.coral },
 };
 
-/** `action` is `{ label, onPress }`. */
+/** `action` is `{ label, onPress }`. A screen reader announces every `tone` except `info`. */
 export default function Banner({ message, tone = 'info', icon = TONES[tone].icon, action, style }) {
+  useAnnouncement(tone === 'info' ? null : message);
+
   return (
     <Row role="alert" style={[styles.banner, { backgroundColor: TONES[tone].color }, style]}>
       <Icon name={icon} color={colors.text} />

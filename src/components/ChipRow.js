@@ -7,7 +7,7 @@ export default function ChipRow({ label, role = 'radiogroup', children }) {
     <ScrollView
       horizontal
       role={role}
-      aria-label={label}
+      accessibilityLabel={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}

@@ -1,10 +1,12 @@
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../theme.js';
 import CentredPanel from './CentredPanel.js';
 import Text from './Text.js';
 
 /** The scrim, Android's back button and Escape all call `onClose`. Give it a button that does so too. */
 export default function Dialog({ visible, title, message, onClose, children }) {
+  const isMotionReduced = useReducedMotion();
   if (!visible) return null;
 
   return (
@@ -12,7 +14,7 @@ export default function Dialog({ visible, title, message, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >

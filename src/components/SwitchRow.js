@@ -19,7 +19,7 @@ export default function SwitchRow({ value, onChange, disabled, ...row }) {
         <ListRow {...row} />
       </Pressable>
       <Switch
-        aria-label={row.label}
+        accessibilityLabel={row.label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

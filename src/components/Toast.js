@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows, sizes } from '../theme.js';
 import { hideToast, useToast } from '../utils/toast.js';
@@ -15,7 +15,6 @@ export default function Toast() {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, VISIBLE_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -23,13 +22,20 @@ export default function Toast() {
   if (!toast) return null;
 
   return (
-    <View style={[styles.place, { bottom: insets.bottom + ABOVE_BOTTOM_BAR }]}>
-      <Banner {...toast} style={styles.toast} />
+    <View style={[styles.container, { bottom: insets.bottom + ABOVE_BOTTOM_BAR }]}>
+      {/* The key makes a screen reader announce a repeated message again. */}
+      <Banner key={toast.shownAt} message={toast.message} tone={toast.tone} style={styles.toast} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: sizes.gutter, right: sizes.gutter, alignItems: 'center', pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    left: sizes.gutter,
+    right: sizes.gutter,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   toast: { maxWidth: '100%', ...shadows.raised },
 });

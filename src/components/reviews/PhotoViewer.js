@@ -2,8 +2,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme.js';
+import { useAnnouncement } from '../../utils/useAnnouncement.js';
 import IconButton from '../IconButton.js';
 import Photo from '../Photo.js';
 import Row from '../Row.js';
@@ -15,34 +17,36 @@ export default function PhotoViewer({ photos, firstIndex, onClose }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const pager = useRef(null);
-  const [shown, setShown] = useState(firstIndex);
+  const isMotionReduced = useReducedMotion();
+  const pagerRef = useRef(null);
+  const [currentIndex, setCurrentIndex] = useState(firstIndex);
 
-  const turnTo = (index) => pager.current.scrollTo({ x: index * width, animated: false });
-  const nameOf = (index) => t('reviews:photos.position', { number: index + 1, total: photos.length });
+  const scrollToIndex = (index) => pagerRef.current.scrollTo({ x: index * width, animated: false });
+  const getPhotoLabel = (index) => t('reviews:photos.position', { number: index + 1, total: photos.length });
+  useAnnouncement(getPhotoLabel(currentIndex));
 
   return (
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={t('reviews:photos.title')}
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
       <View style={styles.backdrop} onAccessibilityEscape={onClose}>
         <ScrollView
-          ref={pager}
+          ref={pagerRef}
           horizontal
           pagingEnabled
           tabIndex={0}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={16}
-          onContentSizeChange={() => turnTo(shown)}
-          onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
+          onContentSizeChange={() => scrollToIndex(currentIndex)}
+          onScroll={({ nativeEvent }) => setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))}
         >
           {photos.map((photo, index) => (
-            <Photo key={index} whole photo={photo} label={nameOf(index)} style={{ width, height }} />
+            <Photo key={index} whole photo={photo} label={getPhotoLabel(index)} style={{ width, height }} />
           ))}
         </ScrollView>
         <IconButton
@@ -58,18 +62,18 @@ export default function PhotoViewer({ photos, firstIndex, onClose }) {
               {...CONTROL}
               icon="chevron-left"
               label={t('reviews:photos.previous')}
-              disabled={shown <= 0}
-              onPress={() => turnTo(shown - 1)}
+              disabled={currentIndex <= 0}
+              onPress={() => scrollToIndex(currentIndex - 1)}
             />
-            <Text variant="label" color={colors.white} aria-live="polite">
-              {nameOf(shown)}
+            <Text variant="label" color={colors.white}>
+              {getPhotoLabel(currentIndex)}
             </Text>
             <IconButton
               {...CONTROL}
               icon="chevron-right"
               label={t('reviews:photos.next')}
-              disabled={shown >= photos.length - 1}
-              onPress={() => turnTo(shown + 1)}
+              disabled={currentIndex >= photos.length - 1}
+              onPress={() => scrollToIndex(currentIndex + 1)}
             />
           </Row>
         )}
