@@ -1,5 +1,5 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useApiQuery } from './useApiQuery.js';
+import { useVisits } from './useVisits.js';
 
 const VISIT_COUNT_THRESHOLD = 5;
 // The flag is stored in the query cache, which is persisted and scoped to the account.
@@ -14,14 +14,10 @@ const DISMISSED_QUERY = {
 export function useRatePrompt() {
   const queryClient = useQueryClient();
   const isDismissed = useQuery(DISMISSED_QUERY).data;
-  const visits = useApiQuery('/me/visits', {
-    params: { limit: VISIT_COUNT_THRESHOLD },
-    persist: true,
-    enabled: !isDismissed,
-  });
+  const { query, visits } = useVisits();
 
   return {
-    isVisible: !isDismissed && visits.data?.items.length < VISIT_COUNT_THRESHOLD,
+    isVisible: !isDismissed && query.data !== undefined && visits.length < VISIT_COUNT_THRESHOLD,
     dismiss: () => queryClient.setQueryData(DISMISSED_QUERY.queryKey, true),
   };
 }

@@ -66,6 +66,16 @@ test('the filters of Home combine', async ({ kinbite, openApp }) => {
   await expectPlaceCards(page, ['Untried']);
 });
 
+test('a card on Home saves its place', async ({ kinbite, openApp }) => {
+  const [place] = await kinbite.addPlaces([ISLET]);
+  const diner = await kinbite.newDiner();
+  const page = await openApp('/?area=Islet&notBeen=true', { as: diner });
+
+  await page.getByRole('checkbox', { name: place.name }).click();
+
+  await expect.poll(async () => (await diner.get('/me/saved')).items.map(({ id }) => id)).toEqual([place.id]);
+});
+
 test('rating a known place fills "Diners like you loved"', async ({ kinbite, openApp }) => {
   const [knownPlace, newPlace] = await kinbite.addPlaces([
     { name: 'Old Favourite' },
