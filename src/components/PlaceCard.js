@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, matchColor, sizes, space } from '../theme.js';
@@ -16,7 +17,7 @@ function formatReviewSummary({ tasteAvg, summary: { count, revisitPercent: perce
 }
 
 /** Opens the place unless given an `onPress`. `distance` is in metres; `onToggleSave(place)` adds the bookmark. */
-export default function PlaceCard({ place, distance, note, onPress, onToggleSave, style }) {
+function PlaceCard({ place, distance, note, onPress, onToggleSave, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reviewSummary = formatReviewSummary(place, t);
@@ -46,6 +47,9 @@ export default function PlaceCard({ place, distance, note, onPress, onToggleSave
     </Card>
   );
 }
+
+// A list renders its rows again on each page, refetch and focus change.
+export default memo(PlaceCard);
 
 const styles = StyleSheet.create({
   // As tall as its neighbour, in two columns.
