@@ -30,7 +30,7 @@ test('a review is exported with its photo and the name of its place', () => {
   const [review] = exported.reviews;
 
   assert.equal(review.line, account.marker);
-  assert.match(exported.photos.find(({ reviewId }) => reviewId === review.id).thumbnail, /^data:image\/jpeg;base64,/);
+  assert.match(exported.photos.find(({ reviewId }) => reviewId === review.id).image, /^data:image\/jpeg;base64,/);
   assert.equal(exported.restaurants.find(({ id }) => id === review.restaurantId).name, place.name);
 });
 
