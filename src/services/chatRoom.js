@@ -20,6 +20,7 @@ export function createChatRoom(services, { requestId, onChanged }) {
   const outgoingBut = (clientId) => getState().outgoing.filter((message) => message.clientId !== clientId);
   let socket;
   let echoTimer;
+  let initialSeq;
 
   // A socket whose network is gone can look open for minutes, and a missing echo is the first sign of it.
   function expectEchoes() {
@@ -47,10 +48,12 @@ export function createChatRoom(services, { requestId, onChanged }) {
 
   /** Follows the room from the message numbered `after`, until the function that this returns is called. */
   function enter(after) {
+    // A later `after` comes from the history, and could skip the echo of an outgoing message.
+    initialSeq ??= after;
     roomsInView.add(requestId);
     socket = keepSocketOpen(services, {
       admissionPath: `/mate-requests/${requestId}/messages?limit=1`,
-      path: () => `/ws/chat?requestId=${requestId}&after=${getState().messages.at(-1)?.seq ?? after}`,
+      path: () => `/ws/chat?requestId=${requestId}&after=${getState().messages.at(-1)?.seq ?? initialSeq}`,
       onOpen() {
         setState({ connected: true, dropped: false });
         unanswered().forEach(transmit);

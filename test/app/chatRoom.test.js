@@ -103,3 +103,14 @@ test('a refused message keeps its text and reason until the diner resends it', a
   );
   assert.deepEqual(state().outgoing, [{ clientId: 'a', text: 'Hello' }]);
 });
+
+test('re-entering resumes from the socket’s position, so an echo that only the history holds still arrives', async (t) => {
+  const { sockets, send, leave, enter, pass } = await enterRoom(t);
+  send({ clientId: 'a', text: 'Stored as seq 5' });
+  leave();
+
+  enter(5);
+  await pass(0);
+
+  assert.equal(sockets[1].url.searchParams.get('after'), '4');
+});
