@@ -32,18 +32,28 @@ async function searchByScan(db, request, { query, requestedTab, cursor, limit })
   return { tab, tabs, correctedTo: null, viewer, cards: await findHitCards(db, viewer, hitQuery) };
 }
 
+/** The index holds only tokens, so a query such as "&" or an emoji takes one scan, of the names only. */
+async function searchNamesForSymbols(db, request, { query, requestedTab: tab = 'name', cursor, limit }) {
+  const viewer = await loadScoredViewer(db, request);
+  const cards = await findHitCards(db, viewer, buildScanHitQuery(viewer, { query, tab: 'name', cursor, limit }));
+  const tabs = { name: cards.length > 0, menu: false, area: false };
+  return { tab, tabs, correctedTo: null, fallback: false, viewer, cards: tab === 'name' ? cards : [] };
+}
+
+function runSearch(db, request, options) {
+  if (options.phrase.tokens.length === 0) return searchNamesForSymbols(db, request, options);
+  return withFallback(
+    request.log,
+    () => searchByIndex(db, request, options),
+    () => searchByScan(db, request, options),
+  );
+}
+
 export async function searchPlaces(db, request) {
   const { q: query, tab: requestedTab, cursor = FIRST_PAGE_CURSOR, limit } = request.query;
   const options = { query, phrase: parsePhrase(query), requestedTab, cursor, limit: limit + 1 };
 
-  // The index holds only tokens, so a query such as "&" or an emoji needs the full scan.
-  const runSearch = options.phrase.tokens.length > 0 ? searchByIndex : searchByScan;
-  const { viewer, cards, ...metadata } = await withFallback(
-    request.log,
-    () => runSearch(db, request, options),
-    () => searchByScan(db, request, options),
-  );
-
+  const { viewer, cards, ...metadata } = await runSearch(db, request, options);
   const toCursor = ({ textRank, match, id }) => ({ textRank, match, id, scoring: scoringOf(viewer) });
   return { ...metadata, ...toPage(cards, limit, toCursor) };
 }
