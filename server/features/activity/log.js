@@ -4,15 +4,13 @@ import { classifySearch } from '../search/classify.js';
 import { deleteSearches, deleteSearchesLike, insertEvent } from './queries.js';
 
 /** Runs before the write's transaction, which a failing search index would abort. */
-export async function classifyActivity(request) {
-  const { body, server, log } = request;
-  request.classification =
-    body.type === 'search'
-      ? await classifySearch(server, body.query, log)
-      : { category: orNotFound(await findPlace(server.db, body.restaurantId)).category };
+export async function classifyActivity({ body, server, log }) {
+  if (body.type === 'search') return classifySearch(server, body.query, log);
+  const { category } = orNotFound(await findPlace(server.db, body.restaurantId));
+  return { category };
 }
 
-export const logActivity = (tx, { diner, body, classification: { category, area }, now }) =>
+export const logActivity = (tx, { diner, body, now }, { category, area }) =>
   insertEvent(tx, { ...body, userId: diner.id, boostedCategory: category, area, at: now });
 
 export async function removeRecentSearch(tx, { diner, params }) {

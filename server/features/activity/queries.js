@@ -7,7 +7,7 @@ export const insertEvent = (tx, { userId, type, query, restaurantId, boostedCate
     RETURNING id`);
 
 export const findEvent = (db, id) =>
-  db.row(sql`SELECT id, type, query, restaurant_id, at FROM activity_events WHERE id = ${id}`);
+  db.row(sql`SELECT id, user_id, type, query, restaurant_id, at FROM activity_events WHERE id = ${id}`);
 
 const searchesOf = (userId) => sql`activity_events WHERE user_id = ${userId} AND type = 'search'`;
 const sameQuery = sql`lower(query COLLATE "C")`;

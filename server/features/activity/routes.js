@@ -17,6 +17,7 @@ const newEventSchema = z.discriminatedUnion('type', [
 
 const eventSchema = z.object({
   id: z.string(),
+  userId: z.string(),
   type: z.enum(['search', 'view']),
   query: z.string().nullable(),
   restaurantId: z.string().nullable(),
@@ -29,7 +30,6 @@ const searchesSchema = pageOf(eventSchema.pick({ id: true, query: true, at: true
 
 export default async function activityRoutes(app) {
   app.decorate('hitCountCache', createHitCountCache());
-  app.decorateRequest('classification', null);
 
   app.post('/activity', {
     config: { access: 'signedIn' },
@@ -38,8 +38,7 @@ export default async function activityRoutes(app) {
       body: newEventSchema,
       response: { 201: eventSchema },
     },
-    preHandler: classifyActivity,
-    handler: write({ status: 201, change: logActivity, answer: findEvent }),
+    handler: write({ status: 201, prepare: classifyActivity, change: logActivity, answer: findEvent }),
   });
 
   app.get('/me/searches', {
