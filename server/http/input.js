@@ -15,7 +15,16 @@ export function refuseUnstorable(value, path = []) {
   }
 }
 
+/** Many clients send a JSON content type with every request, and Fastify's parser rejects an empty body. */
+function allowEmptyJsonBody(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : parseJson(request, text, done),
+  );
+}
+
 export function checkInput(app) {
+  allowEmptyJsonBody(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.addHook('preValidation', async ({ params, query, body }) => {
