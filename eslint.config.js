@@ -23,6 +23,25 @@ const FORBIDDEN_APP_LAYERS = {
   utils: ['device', 'screens', 'forms', 'components', 'hooks', 'services'],
 };
 
+/** Syntax that works in Chromium and Node, but throws on Hermes or is ignored by React Native. */
+const BROWSER_ONLY_SYNTAX = [
+  { selector: 'MemberExpression[property.name="toSorted"]', message: 'Hermes has no toSorted. Sort a copy.' },
+  {
+    selector: 'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+    message: 'The only Intl classes in Hermes are Collator, DateTimeFormat and NumberFormat.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|FlashList|ScrollView|Switch)$/] > [name.name="aria-label"]',
+    message: 'React Native ignores aria-label on this component. Use accessibilityLabel.',
+  },
+  {
+    selector: 'JSXOpeningElement[name.name="Text"] > [name.name="aria-live"]',
+    message: 'React Native ignores aria-live on Text. Use accessibilityLiveRegion.',
+  },
+  { selector: 'Property[key.name="fontWeight"]', message: 'Each weight is its own font family. Use fonts.bold.' },
+];
+
 const workspaceArrows = Object.entries(FORBIDDEN_IMPORTS).map(([folder, others]) => ({
   files: [`${folder}/**`],
   rules: {
@@ -77,5 +96,6 @@ export default [
     files: ['dev/browser/**', 'dev/index.web.js', 'test/browser/**', 'test/screenshots/**', 'bench/app/**'],
     languageOptions: { globals: globals.browser },
   },
+  { files: ['src/**/*.js', 'rules/**'], rules: { 'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX] } },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
 ];
