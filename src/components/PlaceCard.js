@@ -10,10 +10,11 @@ import Row from './Row.js';
 import SaveButton from './SaveButton.js';
 import Text from './Text.js';
 
-function formatReviewSummary({ tasteAvg, summary: { count, revisitPercent: percent } }, t) {
+function formatReviewSummary({ tasteAvg, reason, summary: { count, revisitPercent: percent } }, t) {
   if (count === 0) return t('common:place.unrated');
-  // Quick reviews set revisitPercent but not tasteAvg.
-  return tasteAvg ? t('common:place.return', { percent }) : t('common:place.returnUnrated', { percent });
+  // Quick reviews set revisitPercent but not tasteAvg. The card states that once, here or in the reason chip.
+  if (!tasteAvg && reason !== t('common:place.unrated')) return t('common:place.returnUnrated', { percent });
+  return t('common:place.return', { percent });
 }
 
 /** Opens the place unless given an `onPress`. `distance` is in metres; `onToggleSave(place)` adds the bookmark. */
