@@ -108,19 +108,32 @@ test('places to rate start with the most reviewed, and leave out those already r
   assert.notEqual(await firstToRate(fans[0]), famous.id);
 });
 
-test('half a position, a radius out of range and a forged cursor are refused, and the poles are merely empty', async () => {
+async function assertInvalidField(diner, path, expectedField) {
+  const { status, body } = await diner.try.get(path);
+  assert.deepEqual([status, Object.keys(body.fields)], [422, [expectedField]]);
+}
+
+test('an incomplete, empty or out-of-range circle is rejected', async () => {
+  const diner = await kinbite.newDiner();
+
+  await assertInvalidField(diner, '/recommendations?lat=1', 'lng');
+  await assertInvalidField(diner, '/restaurants/nearby?lat=&lng=1&radiusKm=5', 'lat');
+  await assertInvalidField(diner, '/restaurants/nearby?lat=1&lng=1&radiusKm=5.1', 'radiusKm');
+});
+
+test('a malformed cursor is rejected', async () => {
   const diner = await kinbite.newDiner();
   const { nextCursor } = await diner.get('/recommendations?limit=1');
-  const forged = { ...JSON.parse(Buffer.from(nextCursor, 'base64url')), shown: 'AAAA' };
-  const refused = {
-    lng: '/recommendations?lat=1',
-    radiusKm: '/restaurants/nearby?lat=1&lng=1&radiusKm=5.1',
-    'cursor.shown': `/recommendations?cursor=${Buffer.from(JSON.stringify(forged)).toString('base64url')}`,
-  };
-  for (const [field, path] of Object.entries(refused)) {
-    const { status, body } = await diner.try.get(path);
-    assert.deepEqual([status, Object.keys(body.fields)], [422, [field]]);
-  }
-  const atPole = await diner.get('/restaurants/nearby?lat=90&lng=180&radiusKm=5');
-  assert.deepEqual(atPole, { items: [], nextCursor: null, fallback: false });
+  const position = { ...JSON.parse(Buffer.from(nextCursor, 'base64url')), shown: 'AAAA' };
+  const cursor = Buffer.from(JSON.stringify(position)).toString('base64url');
+
+  await assertInvalidField(diner, `/recommendations?cursor=${cursor}`, 'cursor.shown');
+});
+
+test('nearby at a pole returns an empty list', async () => {
+  const diner = await kinbite.newDiner();
+
+  const page = await diner.get('/restaurants/nearby?lat=90&lng=180&radiusKm=5');
+
+  assert.deepEqual(page, { items: [], nextCursor: null, fallback: false });
 });

@@ -5,24 +5,22 @@ import { APPLICATION_STATUSES, TABLE_STATUSES } from '@kinbite/rules/tableLifecy
 import { z } from 'zod';
 import { pageQuery } from '../../http/paging.js';
 import { idSchema, instantSchema, withId } from '../../http/schemas.js';
+import { addOptionalCircle } from '../places/circleQuery.js';
 import { placeCardSchema } from '../places/schemas.js';
 
 export const newTableSchema = tableSchema.extend({ restaurantId: idSchema, meetAt: instantSchema });
 
-export const boardQuerySchema = pageQuery(withId.extend({ meetAt: instantSchema }))
-  .extend({
-    // PostgreSQL has no year 0.
-    date: z.iso
-      .date()
-      .regex(/^[1-9]/)
-      .optional(),
-    category: categorySchema.optional(),
-    restaurantId: idSchema.optional(),
-    lat: z.coerce.number().min(-90).max(90).optional(),
-    lng: z.coerce.number().min(-180).max(180).optional(),
-    radiusKm: z.coerce.number().min(RADIUS_KM.min).max(RADIUS_KM.max).default(RADIUS_KM.max),
-  })
-  .refine((query) => 'lat' in query === 'lng' in query, { path: ['lng'], error: 'Give both lat and lng, or neither' });
+const boardFiltersSchema = pageQuery(withId.extend({ meetAt: instantSchema })).extend({
+  // PostgreSQL has no year 0.
+  date: z.iso
+    .date()
+    .regex(/^[1-9]/)
+    .optional(),
+  category: categorySchema.optional(),
+  restaurantId: idSchema.optional(),
+});
+
+export const boardQuerySchema = addOptionalCircle(boardFiltersSchema, RADIUS_KM.max);
 
 export const ownTablesQuerySchema = pageQuery(withId.extend({ past: z.boolean(), rank: z.number() }));
 
