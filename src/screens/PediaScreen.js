@@ -77,7 +77,7 @@ export default function PediaScreen({ navigation }) {
 
   function renderRow({ item }) {
     if (item.rowType === 'day') return <DayHeading label={formatDay(item.id)} />;
-    return <VisitCard visit={item} onEdit={() => setVisitToEdit(item)} onDelete={() => setVisitToDelete(item)} />;
+    return <VisitCard visit={item} onEdit={setVisitToEdit} onDelete={setVisitToDelete} />;
   }
 
   return (

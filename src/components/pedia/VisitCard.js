@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, space } from '../../theme.js';
@@ -12,7 +13,8 @@ import Stars from '../Stars.js';
 import Text from '../Text.js';
 import Touchable from '../Touchable.js';
 
-export default function VisitCard({ visit, onEdit, onDelete }) {
+/** `onEdit` and `onDelete` receive `visit`. */
+function VisitCard({ visit, onEdit, onDelete }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { restaurant, review, isQueued } = visit;
@@ -28,13 +30,18 @@ export default function VisitCard({ visit, onEdit, onDelete }) {
           </Text>
           <Text variant="detail">{joinFacts(t(`categories:${restaurant.category}`), restaurant.area)}</Text>
         </Touchable>
-        <IconButton icon="pencil-outline" size={20} label={t('pedia:edit.action', { name })} onPress={onEdit} />
+        <IconButton
+          icon="pencil-outline"
+          size={20}
+          label={t('pedia:edit.action', { name })}
+          onPress={() => onEdit(visit)}
+        />
         <IconButton
           icon="trash-can-outline"
           size={20}
           color={colors.deepCoral}
           label={t('pedia:delete.action', { name })}
-          onPress={onDelete}
+          onPress={() => onDelete(visit)}
         />
       </Row>
       <Row wrap>
@@ -58,6 +65,8 @@ export default function VisitCard({ visit, onEdit, onDelete }) {
     </Card>
   );
 }
+
+export default memo(VisitCard);
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
