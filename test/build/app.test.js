@@ -13,7 +13,8 @@ test('the iOS and Android bundles hold the app, the rules and nothing from dev/'
   const folder = await mkdtemp(join(tmpdir(), 'kinbite-export-'));
   context.after(() => rm(folder, { recursive: true }));
 
-  await runExpo('src', ['export', '--source-maps', '--no-bytecode', '--output-dir', folder], RELEASE);
+  // A release is compiled to bytecode and never minified, but --no-bytecode alone would turn the minifier on.
+  await runExpo('src', ['export', '--source-maps', '--no-bytecode', '--no-minify', '--output-dir', folder], RELEASE);
 
   const { fileMetadata } = await readJson(folder, 'metadata.json');
   assert.deepEqual(Object.keys(fileMetadata).sort(), ['android', 'ios']);
