@@ -1,6 +1,6 @@
 CREATE TABLE restaurants (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  provider_id text NOT NULL UNIQUE,
+  provider_id text COLLATE "C" NOT NULL UNIQUE,
   name text NOT NULL,
   category text NOT NULL,
   menu_keywords text[] NOT NULL DEFAULT '{}',

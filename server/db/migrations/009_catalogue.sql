@@ -4,7 +4,7 @@ ALTER TABLE restaurants ADD corrections jsonb NOT NULL DEFAULT '{}';
 -- How each source last listed a place, by which its next file is recognised even after a correction.
 CREATE TABLE listings (
   -- No foreign key: an import writes these before the places, so as to hold the places' locks briefly.
-  provider_id text,
+  provider_id text COLLATE "C",
   source text,
   source_id text,
   name_key text NOT NULL,

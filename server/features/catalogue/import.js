@@ -4,9 +4,8 @@ import { findChangedPlaces } from './changes.js';
 import { createStagingTables, recogniseIncoming, recordListings, stagePlaces } from './incoming.js';
 import { storePlaces } from './store.js';
 
-const BATCH_SIZE = 250;
-const READ_AHEAD_BATCHES = 20;
-const STORE_BATCH_SIZE = 2000;
+const BATCH_SIZE = 2000;
+const READ_AHEAD_BATCHES = 3;
 
 async function* inBatches(items) {
   let batch = [];
@@ -28,7 +27,7 @@ async function* stageAndFindNewPlaces(tx, places) {
   let newPlaces = [];
   for await (const batch of Readable.from(inBatches(places), { highWaterMark: READ_AHEAD_BATCHES })) {
     newPlaces.push(...(await stagePlaces(tx, batch)));
-    if (newPlaces.length < STORE_BATCH_SIZE) continue;
+    if (newPlaces.length < BATCH_SIZE) continue;
     yield newPlaces;
     newPlaces = [];
   }

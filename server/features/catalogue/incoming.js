@@ -22,22 +22,23 @@ function toRow(place) {
 }
 
 /**
- * Inserts `places` into `incoming`, and returns the details of the open ones that cannot be a stored place:
- * each of SIGNS requires a listing with the same name key or source id.
+ * Inserts `places` into `incoming`, and returns the details of the open ones that cannot be a stored place: each of
+ * SIGNS requires a listing with the same name key or source id. Such a row is dropped if it is not open.
  */
 export async function stagePlaces(tx, places) {
   const rows = places.map(toRow);
   const newProviderIds = await tx.values(sql`
     WITH place AS MATERIALIZED (
-      SELECT *, (SELECT true FROM restaurants WHERE provider_id = "providerId") IS TRUE AS is_stored
-      FROM jsonb_to_recordset(${JSON.stringify(rows)}) AS place (
-        status text, "providerId" text, "sourceId" text, name text, address text, lat float8, lng float8, details jsonb)
+      SELECT *, (SELECT true FROM restaurants WHERE provider_id = "providerId") IS TRUE AS is_stored,
+        EXISTS (SELECT FROM listed_keys WHERE key = ANY (ARRAY[name, "sourceId"])) AS has_listed_key
+      FROM json_to_recordset(${JSON.stringify(rows)}) AS place (
+        status text, "providerId" text, "sourceId" text, name text, address text, lat float8, lng float8, details json)
     ), inserted AS (
       INSERT INTO incoming (status, provider_id, source_id, name_key, address_key, lat, lng, details, recognised, is_new)
-      SELECT *, status = 'open' AND NOT is_stored
-        AND (SELECT true FROM listed_keys WHERE key = name) IS NULL
-        AND (SELECT true FROM listed_keys WHERE key = "sourceId") IS NULL
-      FROM place
+      SELECT status, "providerId", "sourceId", name, address, lat, lng,
+        CASE WHEN NOT is_new THEN details::jsonb END, is_stored, is_new
+      FROM place, LATERAL (SELECT NOT (is_stored OR has_listed_key) AS is_new) novelty
+      WHERE status = 'open' OR NOT is_new
       RETURNING provider_id, is_new
     )
     SELECT provider_id FROM inserted WHERE is_new`);

@@ -13,7 +13,7 @@ export async function storePlaces(tx, places, now = new Date()) {
   const batch = JSON.stringify(places.map((place) => ({ closed: false, ...place })));
   const stored = await tx.rows(sql`
     INSERT INTO restaurants AS known (provider_id, ${DETAILS}, last_synced)
-    SELECT *, ${now}::timestamptz FROM jsonb_to_recordset(${batch}) AS place ("providerId" text, ${AS_DETAILS})
+    SELECT *, ${now}::timestamptz FROM json_to_recordset(${batch}) AS place ("providerId" text, ${AS_DETAILS})
     ON CONFLICT (provider_id) DO UPDATE SET
       (${DETAILS}) = (SELECT * FROM jsonb_to_record(details_of(excluded) || known.corrections) AS place (${AS_DETAILS})),
       last_synced = excluded.last_synced,
