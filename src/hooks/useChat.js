@@ -11,6 +11,7 @@ import { useServices } from './useServices.js';
 import { useWrite } from './useWrite.js';
 
 const subscribeToAppFocus = (listener) => focusManager.subscribe(listener);
+const useIsAppActive = () => useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
 
 /** Returns the union of both lists, deduplicated and sorted by `seq`, without the messages in `hiddenIds`. */
 function mergeMessages(historyMessages, socketMessages, hiddenIds) {
@@ -22,7 +23,7 @@ function mergeMessages(historyMessages, socketMessages, hiddenIds) {
 function useReadReceipt(requestId, seq) {
   const isOnline = useOnline();
   const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
+  const isAppActive = useIsAppActive();
   const { mutate, isPending, variables } = useWrite(
     (data) => ({ method: 'PUT', url: `/mate-requests/${requestId}/read`, data }),
     { quiet: true, invalidates: ['/me/mate-news', '/me/mate-requests'] },
@@ -40,6 +41,7 @@ export function useChat({ id: requestId, chat: { readOnly } }) {
   const services = useServices();
   const isOnline = useOnline();
   const isScreenFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
   const onChanged = useInvalidateTables();
   const room = useMemo(() => createChatRoom(services, { requestId, onChanged }), [services, requestId, onChanged]);
   const roomState = useStore(room.store);
@@ -52,7 +54,8 @@ export function useChat({ id: requestId, chat: { readOnly } }) {
   const lastSeq = messages.at(-1)?.seq ?? 0;
   useReadReceipt(requestId, lastSeq);
 
-  const shouldConnect = isScreenFocused && isOnline && Boolean(history.data) && !readOnly;
+  // The system can drop a background app's socket without a close event, so a new one is opened on each return.
+  const shouldConnect = isScreenFocused && isAppActive && isOnline && Boolean(history.data) && !readOnly;
   const connectSocket = useEffectEvent(() => room.enter(lastSeq));
   useEffect(() => {
     if (shouldConnect) return connectSocket();
