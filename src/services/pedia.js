@@ -1,4 +1,4 @@
-import { PEDIA_PAGE_SIZE } from '@kinbite/rules/pedia';
+import { computePediaChecksum, PEDIA_PAGE_SIZE } from '@kinbite/rules/pedia';
 import { applyWrites } from '../utils/visits.js';
 import { keyOf } from './cache.js';
 
@@ -28,12 +28,12 @@ function getSentVisit({ type, visit }, response) {
   return visit;
 }
 
-/** Applies an accepted write to the cached Pedia, which would otherwise show the old state until its next fetch. */
+/** Applies an accepted write to the cached Pedia, so that it shows at once and the next fetch downloads no visits. */
 export async function cacheSentWrite(queryClient, write, response) {
   await queryClient.cancelQueries({ queryKey: PEDIA_KEY });
-  const sentWrite = { ...write, visit: getSentVisit(write, response) };
-  queryClient.setQueryData(
-    PEDIA_KEY,
-    (pedia) => pedia && { ...pedia, items: applyWrites(pedia.items, [sentWrite]), checksum: null },
-  );
+  const pedia = queryClient.getQueryData(PEDIA_KEY);
+  if (!pedia) return;
+
+  const items = applyWrites(pedia.items, [{ ...write, visit: getSentVisit(write, response) }]);
+  queryClient.setQueryData(PEDIA_KEY, { ...pedia, items, checksum: computePediaChecksum(items) });
 }

@@ -1,8 +1,18 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { cityDay } from '@kinbite/rules/cityTime';
 import sql from 'sql-template-tag';
 import { keyOf } from '../../src/services/cache.js';
 import { fetchPedia, PEDIA_PATH } from '../../src/services/pedia.js';
+import {
+  buildCreateReview,
+  buildCreateVisit,
+  buildDeleteReview,
+  buildDeleteVisit,
+  buildEditReview,
+  buildEditVisit,
+} from '../../src/services/writes.js';
 import { computeTotals, createVisitSearch } from '../../src/utils/visits.js';
 import { launchAppServices } from '../support/appServices.js';
 import { startKinbite } from '../support/kinbite.js';
@@ -35,6 +45,7 @@ const syncPedia = ({ api, queryClient }) =>
     queryKey: keyOf(PEDIA_PATH),
     queryFn: () => fetchPedia({ api, queryClient }),
     meta: { persist: true },
+    staleTime: 0,
   });
 
 test('a 2,000-entry Pedia is restored whole after a restart, without a second download', async (context) => {
@@ -48,6 +59,55 @@ test('a 2,000-entry Pedia is restored whole after a restart, without a second do
 
   assert.equal(new Set(items.map((visit) => visit.id)).size, VISIT_COUNT);
   assert.deepEqual(restartedApp.requestLog, ['GET /me/visits/checksum']);
+});
+
+async function launchWithOneReview(context) {
+  const diner = await kinbite.newDiner();
+  await diner.reviewInDetail(await kinbite.addPlace({ name: '고추집' }));
+  const app = await launchAppServices(context, kinbite, diner);
+  const { items } = await syncPedia(app);
+  return { diner, app, visit: items[0] };
+}
+
+function createUnsavedVisit({ restaurant }) {
+  const now = kinbite.clock.now();
+  const visitedOn = cityDay(now, kinbite.server.city.timeZone);
+  return { id: randomUUID(), visitedAt: now.toISOString(), visitedOn, restaurant, review: null };
+}
+
+const WRITE_BUILDERS = {
+  createVisit: (visit) => buildCreateVisit(createUnsavedVisit(visit)),
+  editVisit: (visit) => buildEditVisit({ ...visit, visitedAt: '2024-03-09T01:00:00.000Z' }),
+  deleteVisit: buildDeleteVisit,
+  createReview: (visit) =>
+    buildCreateReview(createUnsavedVisit(visit), { kind: 'quick', values: { revisit: true, tasteScore: 5 } }),
+  editReview: (visit) => buildEditReview(visit, { values: { line: 'Edited' } }),
+  deleteReview: buildDeleteReview,
+};
+
+for (const [type, buildWrite] of Object.entries(WRITE_BUILDERS)) {
+  test(`the Pedia is not downloaded again after this phone’s ${type}`, async (context) => {
+    const { app, visit } = await launchWithOneReview(context);
+
+    await app.outbox.submit(buildWrite(visit));
+    const requestCount = app.requestLog.length;
+    await syncPedia(app);
+
+    assert.deepEqual(app.requestLog.slice(requestCount), ['GET /me/visits/checksum']);
+  });
+}
+
+test('another device’s review is downloaded even if this phone writes before it syncs', async (context) => {
+  const { diner, app, visit } = await launchWithOneReview(context);
+  await diner.review(await kinbite.addPlace(), { line: 'From the tablet' });
+
+  await app.outbox.submit(buildDeleteVisit(visit));
+  const { items } = await syncPedia(app);
+
+  assert.deepEqual(
+    items.map(({ review }) => review.line),
+    ['From the tablet'],
+  );
 });
 
 const CAFE = { id: 'cafe', name: 'Café Brasilero', area: 'Cordón', category: 'cafe' };

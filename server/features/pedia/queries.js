@@ -24,10 +24,10 @@ export const updateOwnVisit = (tx, { id, userId, visitedAt }) =>
 export const deleteOwnVisit = (tx, id, userId) =>
   tx.value(sql`DELETE FROM visits WHERE id = ${id} AND user_id = ${userId} RETURNING id`);
 
-/** Covers every column that the Pedia displays: each change to a review's content sets `edited_at`. */
-export const computePediaChecksum = (db, userId) =>
-  db.value(sql`
-    SELECT coalesce(sum(hashtextextended(
-      (v.id, v.visited_at, r.name, r.category, r.area, w.id, w.edited_at, w.status)::text, 0)), 0)::text
+/** Returns all of a diner's visits, with only the fields that `computePediaChecksum` reads. */
+export const findVisitVersions = (db, userId, timeZone) =>
+  db.rows(sql`
+    SELECT v.id, (v.visited_at AT TIME ZONE ${timeZone})::date::text AS visited_on, r.name, r.category, r.area,
+           w.id AS review_id, w.edited_at, w.status
     FROM visits v JOIN restaurants r ON r.id = v.restaurant_id LEFT JOIN reviews w ON w.visit_id = v.id
     WHERE v.user_id = ${userId}`);

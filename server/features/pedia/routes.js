@@ -8,8 +8,7 @@ import { editVisitReview } from '../reviews/edit.js';
 import { findReview } from '../reviews/queries.js';
 import { ownReviewSchema, reviewChangesSchema } from '../reviews/schemas.js';
 import { exportPediaCsv } from './csv.js';
-import { computePediaChecksum } from './queries.js';
-import { createVisit, deleteVisit, listVisits, readVisit, updateVisit } from './visits.js';
+import { createVisit, deleteVisit, getPediaChecksum, listVisits, readVisit, updateVisit } from './visits.js';
 
 const visitSchema = z.object({
   id: z.string(),
@@ -36,7 +35,7 @@ export default async function pediaRoutes(app) {
       summary: 'A checksum of the Pedia, which tells a client whether its copy is current',
       response: { 200: z.object({ checksum: z.string() }) },
     },
-    handler: async ({ diner }) => ({ checksum: await computePediaChecksum(app.db, diner.id) }),
+    handler: (request) => getPediaChecksum(app.db, request),
   });
 
   app.get('/me/visits/export', {

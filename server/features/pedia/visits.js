@@ -1,10 +1,11 @@
 import { cityDay } from '@kinbite/rules/cityTime';
+import { computePediaChecksum } from '@kinbite/rules/pedia';
 import { toPage } from '../../http/paging.js';
 import { invalidInput, orNotFound, Refusal } from '../../http/refusal.js';
 import { findPlace } from '../places/queries.js';
 import { findReviewsOfVisits, insertVisit } from '../reviews/queries.js';
 import { relearn } from '../taste/relearn.js';
-import { deleteOwnVisit, findOwnVisit, findVisits, updateOwnVisit } from './queries.js';
+import { deleteOwnVisit, findOwnVisit, findVisits, findVisitVersions, updateOwnVisit } from './queries.js';
 
 // A phone's clock may be ahead of the server's.
 const clampToNow = (instant, now) => (instant < now ? instant : now);
@@ -24,6 +25,17 @@ export async function expandVisits(db, visits, city) {
 export async function listVisits(db, { diner, query, server }) {
   const visits = await expandVisits(db, await findVisits(db, diner.id, query), server.city);
   return toPage(visits, query.limit, ({ visitedAt, id }) => ({ visitedAt, id }));
+}
+
+export async function getPediaChecksum(db, { diner, server }) {
+  const rows = await findVisitVersions(db, diner.id, server.city.timeZone);
+  const visits = rows.map(({ id, visitedOn, reviewId, editedAt, status, ...restaurant }) => ({
+    id,
+    visitedOn,
+    restaurant,
+    review: { id: reviewId, editedAt, status },
+  }));
+  return { checksum: computePediaChecksum(visits) };
 }
 
 export async function readVisit(db, id, { diner, server }) {
