@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
@@ -9,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import boldFont from './assets/fonts/Pretendard-Bold.otf';
 import regularFont from './assets/fonts/Pretendard-Regular.otf';
+import IconSet from './assets/icons/index.js';
 import Toast from './components/Toast.js';
 import { AccountDataContext, useOpenAccountData } from './hooks/useAccountData.js';
 import { ServicesContext } from './hooks/useServices.js';
@@ -23,7 +23,7 @@ import { createSession } from './services/session.js';
 import { fonts } from './theme.js';
 import { PartsContext } from './utils/parts.js';
 
-const FONT_FILES = { [fonts.regular]: regularFont, [fonts.bold]: boldFont, ...MaterialCommunityIcons.font };
+const FONT_FILES = { [fonts.regular]: regularFont, [fonts.bold]: boldFont, ...IconSet.font };
 
 /**
  * Makes the root component from the parts that an entry point chose: `apiUrl`, everything that device/index.js
