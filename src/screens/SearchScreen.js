@@ -10,9 +10,10 @@ import Screen from '../components/Screen.js';
 import SearchTabs from '../components/SearchTabs.js';
 import Skeleton from '../components/Skeleton.js';
 import SearchForm from '../forms/SearchForm.js';
+import { usePlaceCardProps } from '../hooks/usePlaceCardProps.js';
+import { usePosition } from '../hooks/usePosition.js';
 import { useForgetSearch, useForgetSearches, useLogSearch, useRecentSearches } from '../hooks/useRecentSearches.js';
 import { useSearch } from '../hooks/useSearch.js';
-import { useToggleSave } from '../hooks/useToggleSave.js';
 
 export default function SearchScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -58,9 +59,9 @@ function Recents({ onSearch }) {
 function Results({ query, chosenTab, onTab }) {
   const { t } = useTranslation();
   const { results, tab, tabs, correctedTo, fallback } = useSearch(query, chosenTab);
-  const toggleSave = useToggleSave();
+  const getCardProps = usePlaceCardProps(usePosition().position);
 
-  function noteOn({ matched }) {
+  function formatMatchNote({ matched }) {
     if (!matched) return undefined;
     return tab === 'area' ? t('search:matched.area', { matched }) : t('search:matched.dish', { matched });
   }
@@ -76,7 +77,7 @@ function Results({ query, chosenTab, onTab }) {
           (fallback && <Banner tone="warning" message={t('search:fallback')} />) ||
           (correctedTo && <Banner icon="spellcheck" message={t('search:corrected', { query, correctedTo })} />)
         }
-        renderItem={({ item }) => <PlaceCard place={item} note={noteOn(item)} onToggleSave={toggleSave} />}
+        renderItem={({ item }) => <PlaceCard {...getCardProps(item)} note={formatMatchNote(item)} />}
         empty={<NoPlacesFound query={correctedTo ?? query} tabs={tabs} onTab={onTab} />}
       />
     </>
