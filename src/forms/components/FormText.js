@@ -12,6 +12,8 @@ export default function FormText({ form, name, ...props }) {
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
+      // iOS does not scroll a form to a multiline field that is itself scrollable, so the keyboard would cover it.
+      scrollEnabled={!props.multiline}
       {...props}
     />
   );
