@@ -10,6 +10,8 @@ import { STACK_SCREENS } from './screens.js';
 import TabNavigator from './TabNavigator.js';
 
 const Stack = createStackNavigator();
+// The default of 50 overlaps a slider's thumb at its minimum, so dragging it could start iOS's back swipe.
+const BACK_SWIPE_WIDTH = 20;
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, primary: colors.navy, background: colors.page } };
 
 export default function RootNavigator({ signedIn, onReady }) {
@@ -29,7 +31,12 @@ export default function RootNavigator({ signedIn, onReady }) {
         // A link that was opened while signed out is followed after signing in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenLayout={screenLayout}
-        screenOptions={{ headerShown: false, cardStyle: styles.card, ...(reducedMotion && { animation: 'none' }) }}
+        screenOptions={{
+          headerShown: false,
+          gestureResponseDistance: BACK_SWIPE_WIDTH,
+          cardStyle: styles.card,
+          ...(reducedMotion && { animation: 'none' }),
+        }}
       >
         {signedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
         {screens.map(({ name, component, options }) => (
