@@ -1,9 +1,21 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, sizes, space } from '../../theme.js';
 
-/** A bottom sheet that opens on mount and calls `onClose` after a swipe down. */
+/** A bottom sheet that opens on mount and calls `onClose` after a swipe down or Android's back button. */
 export default function PinSheet({ onClose, onLayout, children }) {
+  const subscribeToBackButton = useCallback(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+  useFocusEffect(subscribeToBackButton);
+
   return (
     // As one accessible element, the sheet would hide the card's controls from a screen reader.
     <BottomSheet
