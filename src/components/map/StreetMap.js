@@ -26,7 +26,7 @@ export default function StreetMap({ camera, ...props }) {
 
   return (
     <View onLayout={camera.onLayout} style={styles.container}>
-      {renderer.isFetching && <ActivityIndicator aria-label={t('common:loading')} color={colors.navy} />}
+      {renderer.isFetching && <ActivityIndicator accessibilityLabel={t('common:loading')} color={colors.navy} />}
       {renderer.isError && (
         <Button variant="plain" icon="refresh" label={t('map:reload')} onPress={() => renderer.refetch()} />
       )}

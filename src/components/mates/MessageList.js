@@ -52,7 +52,7 @@ export default function MessageList({ messages, outgoing, userId, dates, header,
       ref={listRef}
       role="log"
       tabIndex={0}
-      aria-label={t('mates:chat.title')}
+      accessibilityLabel={t('mates:chat.title')}
       data={rows}
       keyExtractor={getMessageKey}
       renderItem={renderRow}
