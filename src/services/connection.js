@@ -15,7 +15,8 @@ export function watchConnection(apiUrl) {
 
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => {
-      setFocused(state === 'active');
+      // On iOS, 'inactive' is a system prompt or Control Centre over an app that is still running.
+      setFocused(state !== 'background');
       // iOS reports no change of network to an app in the background.
       if (state === 'active') NetInfo.refresh();
     });
