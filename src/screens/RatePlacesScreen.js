@@ -28,7 +28,7 @@ export default function RatePlacesScreen({ navigation, route }) {
         empty={{
           icon: 'magnify',
           title: t('search:none.title'),
-          action: { label: t('search:none.add'), onPress: () => navigation.navigate('SuggestPlace') },
+          action: { label: t('search:none.add'), onPress: () => navigation.navigate('SuggestPlace', { name: query }) },
         }}
       />
     </Screen>
