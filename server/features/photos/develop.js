@@ -8,6 +8,8 @@ const THUMBNAIL_SIDE = 360;
 // Reading the header of an SVG parses all of it, which takes hundreds of megabytes. This applies to the whole process.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
+// Every upload is different, so the operation cache would only hold memory.
+sharp.cache(false);
 
 function refuseUnreadable(cause) {
   throw new Refusal('reviews:not_a_photo', { cause });
