@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
+import { useDeletionCleanup } from '../hooks/useDeletion.js';
 import { useNotices } from '../hooks/useNotices.js';
 import { useSession } from '../hooks/useSession.js';
 import { useMateBadgeCount } from '../hooks/useTables.js';
@@ -13,6 +14,7 @@ export default function TabNavigator({ navigation }) {
   const isNew = useSession((session) => session.isNew);
   const badgeCounts = { Mates: useMateBadgeCount() };
   useNotices();
+  useDeletionCleanup();
 
   useEffect(() => {
     if (isNew) navigation.navigate('Onboarding');

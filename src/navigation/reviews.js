@@ -1,10 +1,13 @@
 import ComparePostsScreen from '../screens/ComparePostsScreen.js';
 import RestaurantScreen from '../screens/RestaurantScreen.js';
 import ReviewFormScreen from '../screens/ReviewFormScreen.js';
+import { withDeletionGuard } from '../screens/withDeletionGuard.js';
+
+const GuardedReviewForm = withDeletionGuard(ReviewFormScreen);
 
 export default [
   { name: 'Restaurant', path: 'restaurants/:id', component: RestaurantScreen },
   { name: 'ComparePosts', path: 'restaurants/:id/compare', component: ComparePostsScreen },
-  { name: 'QuickReview', path: 'restaurants/:restaurantId/quick-review', component: ReviewFormScreen },
-  { name: 'DetailedReview', path: 'restaurants/:restaurantId/detailed-review', component: ReviewFormScreen },
+  { name: 'QuickReview', path: 'restaurants/:restaurantId/quick-review', component: GuardedReviewForm },
+  { name: 'DetailedReview', path: 'restaurants/:restaurantId/detailed-review', component: GuardedReviewForm },
 ];

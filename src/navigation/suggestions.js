@@ -1,3 +1,4 @@
 import SuggestPlaceScreen from '../screens/SuggestPlaceScreen.js';
+import { withDeletionGuard } from '../screens/withDeletionGuard.js';
 
-export default [{ name: 'SuggestPlace', path: 'suggest', component: SuggestPlaceScreen }];
+export default [{ name: 'SuggestPlace', path: 'suggest', component: withDeletionGuard(SuggestPlaceScreen) }];

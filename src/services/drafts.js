@@ -12,5 +12,6 @@ export function openDrafts({ storage, userId }) {
     getDraft: (name) => store.getState()[name],
     saveDraft: (name, draft) => store.setState({ [name]: draft }),
     deleteDraft: (name) => store.setState(({ [name]: deleted, ...remaining }) => remaining, true),
+    clear: () => store.setState({}, true),
   };
 }

@@ -88,7 +88,9 @@ export function openOutbox({
   async function settleWrite(write, error) {
     const submission = submissions.get(write.key);
     // `submit` throws the error to its caller, so only a form's values need a draft then.
-    if (error && (write.draftName || !submission)) await saveRefusedDraft(write, error);
+    const needsDraft = error && (write.draftName || !submission);
+    // A write that was cancelled while in flight is no longer queued, and must not return as a draft.
+    if (needsDraft && isQueued(write.key)) await saveRefusedDraft(write, error);
     await dequeueWrite(write.key);
     if (submission) submission.error = error;
     else onBackgroundResult(write, error);
@@ -160,5 +162,5 @@ export function openOutbox({
   }
 
   flush();
-  return { store, progressStore, restored, submit, flush, close };
+  return { store, progressStore, restored, submit, flush, clear: () => setWrites([]), close };
 }

@@ -7,6 +7,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { AxiosError } from 'axios';
 import sql from 'sql-template-tag';
 import { deleteUnusedPhotos } from '../../src/services/accountData.js';
+import { deleteUnsentData } from '../../src/services/unsentData.js';
 import {
   buildCreateReview,
   buildCreateVisit,
@@ -331,4 +332,30 @@ test('deleteUnusedPhotos keeps the photos of drafts and queued reviews', async (
   await deleteUnusedPhotos({ storage: app.storage, photoFiles: { deleteWhere } });
 
   assert.deepEqual(deletedNames, ['unused.jpg']);
+});
+
+test('deleteUnsentData deletes the stored drafts, queued writes and their photos', async (context) => {
+  const { diner, app } = await launchApp(context);
+  await app.outbox.submit(buildReview(place, DETAILS));
+  await app.drafts.saveDraft('review', { values: { photos: [{ uri: 'file:///draft.jpg' }] } });
+  let deletedNames;
+  const deleteWhere = (predicate) => (deletedNames = ['first.jpg', 'draft.jpg'].filter(predicate));
+
+  await deleteUnsentData({ ...app, photoFiles: { deleteWhere } });
+
+  const nextApp = await restartApp(context, app, diner);
+  assert.equal(countQueued(nextApp), 0);
+  assert.deepEqual(listDrafts(nextApp), []);
+  assert.deepEqual(deletedNames, ['first.jpg', 'draft.jpg']);
+});
+
+test('a write that is cleared in flight and then refused leaves no draft', async (context) => {
+  const clearAndSend = (config) => app.outbox.clear().then(() => sendOverHttp(config));
+  const { diner, app } = await launchApp(context, { adapter: injectFault('/reviews', clearAndSend) });
+  await app.outbox.submit(buildReview(place));
+  await diner.post('/me/deletion', {});
+
+  await reconnectApp(app);
+
+  assert.deepEqual(listDrafts(app), []);
 });

@@ -2,6 +2,7 @@ import { json } from 'node:stream/consumers';
 import { requestDeletion } from '../support/accounts.js';
 import { button, field, heading, radio } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { fillQuickReview } from './support/steps.js';
 
 test('a pending deletion can be cancelled', async ({ kinbite, openApp }) => {
   const diner = await kinbite.newDiner();
@@ -13,6 +14,31 @@ test('a pending deletion can be cancelled', async ({ kinbite, openApp }) => {
 
   await expect(button(page, 'Delete my data')).toBeVisible();
   expect(await diner.get('/me')).toMatchObject({ deletionRequestedAt: null });
+});
+
+test('a pending deletion replaces the review form with a notice', async ({ kinbite, openApp }) => {
+  const diner = await kinbite.newDiner();
+  const place = await kinbite.addPlace();
+  await requestDeletion(diner);
+
+  const page = await openApp(`/restaurants/${place.id}/quick-review`, { as: diner });
+
+  await expect(page.getByText('Deletion pending')).toBeVisible();
+  await expect(button(page, 'Post review')).toBeHidden();
+});
+
+test('Delete my data removes the drafts from the phone', async ({ kinbite, openApp }) => {
+  const place = await kinbite.addPlace();
+  const page = await openApp(`/restaurants/${place.id}`, { as: await kinbite.newDiner() });
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await fillQuickReview(page, 'Never posted');
+  await page.goto('/settings');
+  expect(await readStorage()).toContain('Never posted');
+
+  await button(page, 'Delete my data').click();
+  await button(page.getByRole('dialog'), 'Delete my data').click();
+
+  await expect.poll(readStorage).not.toContain('Never posted');
 });
 
 test.describe('Settings', () => {

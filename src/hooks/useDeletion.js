@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect } from 'react';
+import { deleteUnsentData } from '../services/unsentData.js';
+import { useParts } from '../utils/parts.js';
+import { useAccountData } from './useAccountData.js';
+import { useMe } from './useMe.js';
+
+export const useIsDeletionPending = () => Boolean(useMe().data?.deletionRequestedAt);
+
+/** Deletes the account's unsent data once `/me` reports a pending deletion, whichever device requested it. */
+export function useDeletionCleanup() {
+  const isDeletionPending = useIsDeletionPending();
+  const { outbox, drafts } = useAccountData();
+  const { photoFiles } = useParts();
+
+  useEffect(() => {
+    if (isDeletionPending) deleteUnsentData({ outbox, drafts, storage: AsyncStorage, photoFiles });
+  }, [isDeletionPending, outbox, drafts, photoFiles]);
+}
