@@ -47,7 +47,7 @@ export default function ChatRoom({ table }) {
       {table.status === 'cancelled' ? t('mates:chat.cancelled') : t('mates:chat.readOnly')}
     </Text>
   ) : (
-    <MessageForm disabled={!isConnected} onSend={sendMessage} />
+    <MessageForm draftName={`message/${table.id}`} disabled={!isConnected} onSend={sendMessage} />
   );
 
   return (
