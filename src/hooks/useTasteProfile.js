@@ -1,13 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { keyOf } from '../services/cache.js';
-import { useWrite } from './useWrite.js';
+import { useMeWrite } from './useMe.js';
 
-/** A write whose response is the new `/me`. */
-function useProfileWrite(toRequest) {
-  const queryClient = useQueryClient();
+const useProfileWrite = (buildRequest) => useMeWrite(buildRequest, { quiet: true });
 
-  return useWrite(toRequest, { quiet: true, onSuccess: (me) => queryClient.setQueryData(keyOf('/me'), me) });
-}
+export const useSaveProfile = () => useProfileWrite((data) => ({ method: 'PUT', url: '/me/profile', data }));
 
 export const useSaveWeights = () =>
   useProfileWrite((categoryWeights) => ({ method: 'PATCH', url: '/me/profile/weights', data: { categoryWeights } }));

@@ -5,8 +5,9 @@ import Screen from '../components/Screen.js';
 import FormSubmit from '../forms/components/FormSubmit.js';
 import LeaveGuard from '../forms/components/LeaveGuard.js';
 import ProfileForm from '../forms/ProfileForm.js';
-import { useMe, useSaveProfile } from '../hooks/useMe.js';
+import { useMe } from '../hooks/useMe.js';
 import { useSchemaForm } from '../hooks/useSchemaForm.js';
+import { useSaveProfile } from '../hooks/useTasteProfile.js';
 import { showToast } from '../utils/toast.js';
 
 export default function EditTasteScreen({ navigation }) {

@@ -3,24 +3,24 @@ import { useTranslation } from 'react-i18next';
 import Screen from '../components/Screen.js';
 import FormSubmit from '../forms/components/FormSubmit.js';
 import ProfileForm from '../forms/ProfileForm.js';
-import { useMe, useSaveProfile } from '../hooks/useMe.js';
+import { useDraft } from '../hooks/useDraft.js';
 import { useSchemaForm } from '../hooks/useSchemaForm.js';
+import { useSaveProfile } from '../hooks/useTasteProfile.js';
 
 const BLANK_PROFILE = { sweetSalty: 3, spicySalty: 3, moist: 3, categories: [], nickname: '' };
 
 export default function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
-  const me = useMe();
   const saveProfile = useSaveProfile();
   const form = useSchemaForm(profileSchema, {
     defaultValues: BLANK_PROFILE,
     async onSubmit(profile) {
       await saveProfile.mutateAsync(profile);
-      // Home asks for a profile until it has read this one.
-      await me.refetch({ cancelRefetch: false });
+      discardDraft();
       navigation.popTo('Tabs', { screen: 'Home' });
     },
   });
+  const discardDraft = useDraft(form, 'onboarding');
 
   return (
     <Screen
