@@ -2,7 +2,9 @@ import { SEATS } from '@kinbite/rules/mates';
 import { useTranslation } from 'react-i18next';
 import QueryState from '../components/QueryState.js';
 import Screen from '../components/Screen.js';
+import DraftStatus from '../forms/components/DraftStatus.js';
 import FormSubmit from '../forms/components/FormSubmit.js';
+import MissingFieldsBanner from '../forms/components/MissingFieldsBanner.js';
 import TableForm from '../forms/TableForm.js';
 import { useCity } from '../hooks/useCity.js';
 import { useDraft } from '../hooks/useDraft.js';
@@ -45,12 +47,26 @@ function NewTable({ city, restaurantId = null, onPosted }) {
       onPosted(table);
     },
   });
-  const discardDraft = useDraft(form, `table/${restaurantId ?? 'board'}`);
+  const draftName = `table/${restaurantId ?? 'board'}`;
+  const discardDraft = useDraft(form, draftName);
 
   return (
-    <Screen scroll title={t('mates:form.title')} footer={<FormSubmit form={form} label={t('mates:form.post')} />}>
+    <Screen
+      scroll
+      title={t('mates:form.title')}
+      footer={
+        <>
+          <MissingFieldsBanner
+            form={form}
+            labels={{ restaurantId: t('mates:form.where'), meetAt: t('mates:form.when') }}
+          />
+          <FormSubmit form={form} label={t('mates:form.post')} />
+        </>
+      }
+    >
       {restaurantId && <ExistingTables restaurantId={restaurantId} />}
       <TableForm form={form} cityName={city.name} isPlaceReadOnly={Boolean(restaurantId)} />
+      <DraftStatus form={form} draftName={draftName} onDiscard={discardDraft} />
     </Screen>
   );
 }

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../components/EmptyState.js';
 import QueryState from '../components/QueryState.js';
 import Screen from '../components/Screen.js';
+import DailyLimitBanner from '../forms/components/DailyLimitBanner.js';
 import DraftStatus from '../forms/components/DraftStatus.js';
 import FormSubmit from '../forms/components/FormSubmit.js';
+import MissingFieldsBanner from '../forms/components/MissingFieldsBanner.js';
 import DetailedReviewForm from '../forms/DetailedReviewForm.js';
 import QuickReviewForm from '../forms/QuickReviewForm.js';
 import { FORM_SCHEMAS, startingValues } from '../forms/reviewValues.js';
@@ -58,29 +60,29 @@ export default function ReviewFormScreen({ route }) {
       key={draftName ?? reviewId ?? visitId ?? restaurantId}
       defaultKind={kind}
       place={place}
-      initialVisit={visit}
+      visit={visit}
       refusedDraftName={draftName}
       goBackOnSubmit={needsVisit || goBackOnSubmit}
     />
   );
 }
 
-function ReviewEditor({ defaultKind, place, initialVisit, refusedDraftName, goBackOnSubmit }) {
+function ReviewEditor({ defaultKind, place, visit, refusedDraftName, goBackOnSubmit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sendReview = useSendReview();
   const progress = useUploadProgress();
   // Submitting adds the queued review to the visit, which must not switch this form to editing.
-  const [visit] = useState(initialVisit);
-  const review = visit?.review ?? undefined;
+  const [initialVisit] = useState(visit);
+  const review = initialVisit?.review ?? undefined;
   const kind = review?.kind ?? defaultKind;
-  const draftName = refusedDraftName ?? `review/${kind}/${visit?.id ?? place.id}`;
+  const draftName = refusedDraftName ?? `review/${kind}/${initialVisit?.id ?? place.id}`;
   const Form = FORMS[kind];
 
   const form = useSchemaForm(FORM_SCHEMAS[kind], {
     defaultValues: startingValues(kind, review),
     async onSubmit(values) {
-      const { isQueued } = await sendReview({ place, visit, kind, values, draftName });
+      const { isQueued } = await sendReview({ place, visit: visit && { ...visit, review }, kind, values, draftName });
       if (isQueued) showToast(t('reviews:queuedToast'), 'warning');
       else showToast(review ? t('reviews:saved') : t('reviews:posted'));
 
@@ -92,6 +94,7 @@ function ReviewEditor({ defaultKind, place, initialVisit, refusedDraftName, goBa
     },
   });
   const discardDraft = useDraft(form, draftName);
+  const editReview = ({ id }) => navigation.setParams({ visitId: id, draftName: undefined });
 
   return (
     <Screen
@@ -99,8 +102,17 @@ function ReviewEditor({ defaultKind, place, initialVisit, refusedDraftName, goBa
       title={review ? t('reviews:edit') : t(`reviews:${kind}.title`)}
       subtitle={place.name}
       offlineMessage={t('reviews:offline')}
-      footer={<FormSubmit form={form} label={review ? t('reviews:save') : t('reviews:post')} />}
+      footer={
+        <>
+          <MissingFieldsBanner
+            form={form}
+            labels={{ revisit: t('reviews:form.revisit'), tasteScore: t('reviews:form.score') }}
+          />
+          <FormSubmit form={form} label={review ? t('reviews:save') : t('reviews:post')} />
+        </>
+      }
     >
+      {!review && <DailyLimitBanner form={form} placeId={place.id} kind={kind} onEdit={editReview} />}
       <Form form={form} progress={progress} />
       <DraftStatus form={form} draftName={draftName} onDiscard={discardDraft} />
     </Screen>

@@ -65,7 +65,10 @@ function SuggestionEditor({ title, place, defaultValues }) {
       subtitle={place?.name}
       footer={
         <>
-          <MissingFieldsBanner form={form} />
+          <MissingFieldsBanner
+            form={form}
+            labels={{ category: t('common:category'), position: t('suggestions:fields.position') }}
+          />
           <FormSubmit form={form} label={t('suggestions:send')} />
         </>
       }

@@ -2,13 +2,16 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Banner from '../../components/Banner.js';
+import { joinFacts } from '../../utils/format.js';
 
-/** Names a suggestion's missing category or position. Neither can take focus, so their errors may be off screen. */
-export default function MissingFieldsBanner({ form }) {
+/**
+ * Lists the invalid fields among `labels`, which maps a field's name to its label. It is for fields that cannot take
+ * focus, because a failed submit does not scroll to them.
+ */
+export default function MissingFieldsBanner({ form, labels }) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control: form.control });
-  const labels = [errors.category && t('common:category'), errors.position && t('suggestions:fields.position')];
-  const fields = labels.filter(Boolean).join(', ');
+  const fields = joinFacts(...Object.keys(labels).map((name) => errors[name] && labels[name]));
 
   if (!fields) return null;
   return <Banner tone="warning" message={t('suggestions:form.incomplete', { fields })} style={styles.banner} />;
