@@ -10,6 +10,8 @@ import { ownReviewSchema, reviewChangesSchema } from '../reviews/schemas.js';
 import { exportPediaCsv } from './csv.js';
 import { createVisit, deleteVisit, getPediaChecksum, listVisits, readVisit, updateVisit } from './visits.js';
 
+const EXPORT_LIMIT = { name: 'pedia-exports', times: 20, minutes: 60 };
+
 const visitSchema = z.object({
   id: z.string(),
   visitedAt: z.date(),
@@ -42,6 +44,7 @@ export default async function pediaRoutes(app) {
     config: { access: 'signedIn' },
     schema: { summary: 'The Pedia as a CSV file', produces: ['text/csv'], response: { 200: z.string() } },
     async handler(request, reply) {
+      await app.spend(EXPORT_LIMIT, request.diner.id);
       const csv = await exportPediaCsv(app, request);
       return reply.type('text/csv; charset=utf-8').send(csv);
     },
