@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import i18next from 'i18next';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { openAccountData } from '../services/accountData.js';
 import { useParts } from '../utils/parts.js';
@@ -21,8 +22,12 @@ export function useOpenAccountData() {
     const opened = openAccountData({ storage: AsyncStorage, userId, session, api, photoFiles, createKey: randomUUID });
     let isCurrent = true;
     opened.restored.then(() => isCurrent && setAccountData(opened));
+    // The server translates some cached text, such as the reason for a match.
+    const refetchQueries = () => opened.queryClient.invalidateQueries();
+    i18next.on('languageChanged', refetchQueries);
     return () => {
       isCurrent = false;
+      i18next.off('languageChanged', refetchQueries);
       opened.close();
     };
   }, [userId, session, api, photoFiles]);
