@@ -45,10 +45,14 @@ export const radius = { control: 8, card: 12, panel: 18, header: 24 };
 export const sizes = {
   target: 44,
   gutter: 14,
+  compactBelow: { width: 360, height: 700 },
   twoColumnsFrom: 700,
   readableWidth: 680,
   dialogWidth: 420,
 };
+
+// Text that does not scroll stops growing here, so that large text leaves room for the content.
+export const FIXED_BAR_MAX_FONT_SCALE = 1.25;
 
 export const shadows = {
   card: { boxShadow: '0 1px 4px rgba(24, 90, 157, 0.16)' },

@@ -13,6 +13,13 @@ export default function AccountMenu({ me }) {
       {me?.profile && (
         <ListRow icon="tune-variant" label={t('taste:title')} onPress={() => navigation.navigate('TasteProfile')} />
       )}
+      {me?.profile && (
+        <ListRow
+          icon="bookmark-outline"
+          label={t('search:saved.title')}
+          onPress={() => navigation.navigate('SavedPlaces')}
+        />
+      )}
       {me?.role === 'moderator' && (
         <ListRow
           icon="shield-account-outline"

@@ -12,7 +12,17 @@ const VARIANTS = {
 };
 
 /** `fill` shares the free width of a row with the other buttons in it. */
-export default function Button({ label, icon, variant = 'primary', busy, disabled, fill, style, ...props }) {
+export default function Button({
+  label,
+  icon,
+  variant = 'primary',
+  textVariant = 'strong',
+  busy,
+  disabled,
+  fill,
+  style,
+  ...props
+}) {
   const { color, ...surface } = VARIANTS[variant];
 
   return (
@@ -23,7 +33,7 @@ export default function Button({ label, icon, variant = 'primary', busy, disable
       {...props}
     >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
-      <Text variant="strong" color={color} align="center">
+      <Text variant={textVariant} color={color} align="center">
         {label}
       </Text>
     </Touchable>

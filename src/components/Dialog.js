@@ -2,7 +2,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../theme.js';
 import CentredPanel from './CentredPanel.js';
-import Text from './Text.js';
+import Text, { MaxFontScaleContext } from './Text.js';
 
 /** The scrim, Android's back button and Escape all call `onClose`. Give it a button that does so too. */
 export default function Dialog({ visible, title, message, onClose, children }) {
@@ -22,11 +22,14 @@ export default function Dialog({ visible, title, message, onClose, children }) {
         <CentredPanel
           backdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
         >
-          <Text variant="heading" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {Boolean(message) && <Text color={colors.muted}>{message}</Text>}
-          {children}
+          {/* A dialog opened from a header scrolls, so it does not inherit the header's limit. */}
+          <MaxFontScaleContext value={undefined}>
+            <Text variant="heading" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {Boolean(message) && <Text color={colors.muted}>{message}</Text>}
+            {children}
+          </MaxFontScaleContext>
         </CentredPanel>
       </View>
     </Modal>

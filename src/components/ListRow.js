@@ -10,9 +10,9 @@ export default function ListRow({ icon, label, detail, danger, trailing, onPress
   const color = danger ? colors.deepCoral : undefined;
 
   const row = (
-    <Row gap={space.md} style={styles.row}>
+    <Row wrap gap={space.md} style={styles.row}>
       {icon && <Icon name={icon} size={24} color={color} />}
-      <View style={styles.words}>
+      <View style={styles.texts}>
         <Text variant="strong" color={color}>
           {label}
         </Text>
@@ -31,6 +31,7 @@ export default function ListRow({ icon, label, detail, danger, trailing, onPress
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.target },
-  words: { flex: 1 },
+  row: { minHeight: sizes.target, alignContent: 'center' },
+  // With large text, a wide `trailing` wraps to the next line instead of splitting the label's words.
+  texts: { flex: 1, minWidth: '45%' },
 });

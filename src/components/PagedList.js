@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { isValidElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../theme.js';
+import { useLayout } from '../utils/useLayout.js';
 import Banner from './Banner.js';
 import EmptyState from './EmptyState.js';
 import QueryState from './QueryState.js';
@@ -25,7 +26,7 @@ function spanRow(layout, item, index, columns) {
  */
 export default function PagedList({ query, items = query.items, renderItem, header, footer, empty, ...props }) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { isWide } = useLayout();
   const isFocused = useIsFocused();
 
   const failure = (retry) => (
@@ -42,7 +43,7 @@ export default function PagedList({ query, items = query.items, renderItem, head
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      numColumns={width >= sizes.twoColumnsFrom ? 2 : 1}
+      numColumns={isWide ? 2 : 1}
       overrideItemLayout={spanRow}
       renderItem={(row) => <View style={[styles.cell, styles.level]}>{renderItem(row)}</View>}
       ListHeaderComponent={

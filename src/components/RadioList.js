@@ -4,28 +4,28 @@ import Icon from './Icon.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
 
-/** A choice whose options are too long to sit side by side. Each is `{ value, label }`. */
-export default function RadioList({ label, options, value, onChange }) {
+/** Radio buttons in a column, or smaller ones in a row if `horizontal`. Each option is `{ value, label }`. */
+export default function RadioList({ label, options, value, onChange, horizontal, style }) {
+  const [selectedVariant, defaultVariant] = horizontal ? ['label', 'detail'] : ['strong', 'body'];
+
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} style={[horizontal && styles.row, style]}>
       {options.map((option) => {
-        const chosen = option.value === value;
+        const isSelected = option.value === value;
         return (
           <Touchable
             key={option.label}
             role="radio"
-            aria-checked={chosen}
+            aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.option}
+            style={[styles.option, horizontal && styles.rowOption]}
           >
             <Icon
-              name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
-              size={24}
-              color={chosen ? colors.navy : colors.outline}
+              name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+              size={horizontal ? 18 : 24}
+              color={isSelected ? colors.navy : colors.outline}
             />
-            <Text fill variant={chosen ? 'strong' : 'body'}>
-              {option.label}
-            </Text>
+            <Text variant={isSelected ? selectedVariant : defaultVariant}>{option.label}</Text>
           </Touchable>
         );
       })}
@@ -34,5 +34,7 @@ export default function RadioList({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
+  option: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.md },
+  rowOption: { gap: 6 },
 });

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes, space } from '../theme.js';
+import { FIXED_BAR_MAX_FONT_SCALE, sizes, space } from '../theme.js';
 import Segmented from './Segmented.js';
+import { MaxFontScaleContext } from './Text.js';
 
 /** `tabs` tells which have results, once that is known. */
 export default function SearchTabs({ value, tabs, onChange }) {
@@ -13,17 +14,19 @@ export default function SearchTabs({ value, tabs, onChange }) {
   ];
 
   return (
-    <View style={styles.tabs}>
-      <Segmented
-        label={t('search:tabs.label')}
-        options={options.map((option) => ({
-          ...option,
-          mark: tabs?.[option.value] ? t('search:tabs.hasResults') : undefined,
-        }))}
-        value={value}
-        onChange={onChange}
-      />
-    </View>
+    <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
+      <View style={styles.tabs}>
+        <Segmented
+          label={t('search:tabs.label')}
+          options={options.map((option) => ({
+            ...option,
+            mark: tabs?.[option.value] ? t('search:tabs.hasResults') : undefined,
+          }))}
+          value={value}
+          onChange={onChange}
+        />
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

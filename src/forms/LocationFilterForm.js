@@ -57,7 +57,7 @@ export default function LocationFilterForm({ value, onChange, onClose }) {
         )}
         {options?.length === 0 && <Text variant="detail">{t('home:where.noArea')}</Text>}
       </View>
-      <Button variant="plain" label={t('common:cancel')} onPress={onClose} />
+      <Button variant="outline" label={t('common:cancel')} onPress={onClose} />
     </Dialog>
   );
 }

@@ -2,11 +2,13 @@ import { CUISINES } from '@kinbite/rules/categories';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CATEGORY_ICONS } from '../../utils/icons.js';
+import Button from '../Button.js';
 import Chip from '../Chip.js';
 import ChipRow from '../ChipRow.js';
 import ConfirmDialog from '../ConfirmDialog.js';
 import Dialog from '../Dialog.js';
 import Row from '../Row.js';
+import TileGrid from '../TileGrid.js';
 import MeetingDatePicker from './MeetingDatePicker.js';
 
 /** `onChange` receives `{ date }` or `{ category }`. An undefined value clears that filter. */
@@ -79,20 +81,19 @@ function DateDialog({ initialDate, dates, onSelect, onClose }) {
 
 function CategoryDialog({ category, onSelect, onClose }) {
   const { t } = useTranslation();
+  const tiles = CUISINES.map((cuisine) => ({
+    label: t(`categories:${cuisine}`),
+    icon: CATEGORY_ICONS[cuisine],
+    selected: cuisine === category,
+    onPress: () => onSelect({ category: cuisine }),
+  }));
 
   return (
     <Dialog visible title={t('common:category')} onClose={onClose}>
-      <Row wrap role="radiogroup" aria-label={t('common:category')}>
-        <Chip label={t('common:all')} selected={!category} onPress={() => onSelect({ category: undefined })} />
-        {CUISINES.map((cuisine) => (
-          <Chip
-            key={cuisine}
-            icon={CATEGORY_ICONS[cuisine]}
-            label={t(`categories:${cuisine}`)}
-            selected={cuisine === category}
-            onPress={() => onSelect({ category: cuisine })}
-          />
-        ))}
+      <TileGrid role="radiogroup" label={t('common:category')} tiles={tiles} />
+      <Row wrap>
+        <Button fill variant="outline" label={t('common:cancel')} onPress={onClose} />
+        <Button fill label={t('common:all')} onPress={() => onSelect({ category: undefined })} />
       </Row>
     </Dialog>
   );

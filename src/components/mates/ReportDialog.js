@@ -37,6 +37,7 @@ export default function ReportDialog({ messageId, diners, onClose }) {
             onPress={() => openScreen('Report', { targetType: 'user', targetId: id })}
           />
           <ListRow
+            danger
             icon="cancel"
             label={t('safety:block.action', { nickname })}
             onPress={() => openScreen('Diner', { id })}
