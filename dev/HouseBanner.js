@@ -14,11 +14,17 @@ const COPY = {
 /** The local AdSlot: Kinbite advertising itself. */
 export default function HouseBanner({ placement }) {
   const copy = COPY[useTranslation().i18n.language];
+  const isOnMap = placement === 'map';
 
   return (
-    <Row testID="ad" gap={space.md} style={styles.banner}>
-      <Logo size={36} />
-      <Text fill variant="label" color={colors.navy}>
+    <Row testID="ad" gap={space.md} style={[styles.banner, isOnMap && styles.mapBanner]}>
+      <Logo size={isOnMap ? 24 : 36} />
+      <Text
+        fill
+        variant={isOnMap ? 'badge' : 'label'}
+        maxFontSizeMultiplier={isOnMap ? 1 : undefined}
+        color={colors.navy}
+      >
         {copy[placement]}
       </Text>
       <Badge label={copy.mark} color={colors.white} />
@@ -33,4 +39,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.line,
   },
+  mapBanner: { paddingVertical: space.xs },
 });

@@ -14,18 +14,25 @@ const TONES = {
 };
 
 /** `action` is `{ label, onPress }`. A screen reader announces every `tone` except `info`. */
-export default function Banner({ message, tone = 'info', icon = TONES[tone].icon, action, style }) {
+export default function Banner({
+  message,
+  tone = 'info',
+  icon = TONES[tone].icon,
+  action,
+  textVariant = 'label',
+  style,
+}) {
   useAnnouncement(tone === 'info' ? null : message);
 
   return (
     <Row role="alert" style={[styles.banner, { backgroundColor: TONES[tone].color }, style]}>
       <Icon name={icon} color={colors.text} />
-      <Text variant="label" style={styles.message}>
+      <Text variant={textVariant} style={styles.message}>
         {message}
       </Text>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" align="center" style={styles.link}>
+          <Text variant={textVariant} align="center" style={styles.link}>
             {action.label}
           </Text>
         </Touchable>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../theme.js';
+import { colors, radius, shadows, space } from '../theme.js';
 import Icon from './Icon.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
@@ -8,7 +8,7 @@ const STATE_BY_ROLE = { radio: 'aria-checked', checkbox: 'aria-checked', tab: 'a
 
 /**
  * One of a set by default. Give it the role `checkbox` when it toggles alone, `button` when it opens something.
- * `mark` adds a dot, and tells a screen reader what it means.
+ * `mark` adds a dot, and tells a screen reader what it means. `raised` is for a chip over the map.
  */
 export default function Chip({
   label,
@@ -16,6 +16,7 @@ export default function Chip({
   iconSize = 18,
   mark,
   selected = false,
+  raised,
   role = 'radio',
   textVariant = 'label',
   style,
@@ -28,7 +29,7 @@ export default function Chip({
     <Touchable
       role={role}
       accessibilityHint={mark}
-      style={[styles.chip, selected && styles.selected, style]}
+      style={[styles.chip, raised && styles.raised, selected && styles.selected, style]}
       {...state}
       {...props}
     >
@@ -51,5 +52,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint,
   },
   mark: { position: 'absolute', top: space.sm, right: space.sm, width: 8, height: 8, borderRadius: 4 },
+  raised: { backgroundColor: colors.white, ...shadows.card },
   selected: { backgroundColor: colors.mint },
 });

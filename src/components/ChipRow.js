@@ -19,6 +19,7 @@ export default function ChipRow({ label, role = 'radiogroup', children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter },
-  chips: { gap: space.sm, paddingHorizontal: sizes.gutter },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter, marginVertical: -space.xs },
+  // The vertical padding keeps the ScrollView from clipping a raised chip's shadow.
+  chips: { gap: space.sm, paddingVertical: space.xs, paddingHorizontal: sizes.gutter },
 });

@@ -67,6 +67,14 @@ function MapContent({ params, setParams, favourites }) {
   const positionBanner = !showsSaved && centreName && (
     <PositionBanner status={status} cityName={city.name} showing={centreName} onRetry={resetCentre} />
   );
+  const categoryChips = (
+    <CategoryChips
+      raised={!isList}
+      value={category}
+      onChange={(value) => setParams({ category: value })}
+      favourites={favourites}
+    />
+  );
   const renderCard = (place) => (
     <PlaceCard place={place} distance={position && distanceMetres(position, place)} onToggleSave={toggleSave} />
   );
@@ -92,10 +100,12 @@ function MapContent({ params, setParams, favourites }) {
       }
       header={!showsSaved && <RadiusSlider value={radiusKm} onChange={(value) => setParams({ radiusKm: value })} />}
     >
-      <View style={styles.bar}>
-        <CategoryChips value={category} onChange={(value) => setParams({ category: value })} favourites={favourites} />
-        {isList && positionBanner}
-      </View>
+      {isList && (
+        <View style={styles.bar}>
+          {categoryChips}
+          {positionBanner}
+        </View>
+      )}
       {isList ? (
         <PagedList
           query={query}
@@ -113,6 +123,7 @@ function MapContent({ params, setParams, favourites }) {
           circle={circle}
           position={position}
           places={places}
+          filters={categoryChips}
           banner={positionBanner}
           status={pinStatus}
           renderCard={renderCard}
@@ -121,7 +132,7 @@ function MapContent({ params, setParams, favourites }) {
         />
       )}
       {AdSlot && (
-        <View style={styles.bar}>
+        <View style={styles.ad}>
           <AdSlot placement="map" />
         </View>
       )}
@@ -131,4 +142,5 @@ function MapContent({ params, setParams, favourites }) {
 
 const styles = StyleSheet.create({
   bar: { gap: space.sm, paddingHorizontal: sizes.gutter, paddingVertical: space.sm },
+  ad: { padding: space.xs },
 });

@@ -5,7 +5,7 @@ import Text from '../Text.js';
 
 export default function MapCredit() {
   return (
-    <Text variant="caption" style={styles.credit}>
+    <Text variant="caption" maxFontSizeMultiplier={1} style={styles.credit}>
       {bundledMap.city.credit}
     </Text>
   );
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderTopRightRadius: space.xs,
     backgroundColor: mapColors.veil,
-    fontSize: 10,
+    fontSize: 9,
     pointerEvents: 'none',
   },
 });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radius, shadows, sizes, space } from '../../theme.js';
+import { FIXED_BAR_MAX_FONT_SCALE, radius, shadows, sizes, space } from '../../theme.js';
 import { useMapCamera } from '../../utils/map/useMapCamera.js';
 import Button from '../Button.js';
 import RoundButton from '../RoundButton.js';
+import { MaxFontScaleContext } from '../Text.js';
 import MapCredit from './MapCredit.js';
 import PinSheet from './PinSheet.js';
 import StreetMap from './StreetMap.js';
@@ -12,16 +13,27 @@ import StreetMap from './StreetMap.js';
 const ESTIMATED_SHEET_HEIGHT = 150;
 
 /**
- * An interactive map fitted to `fitPoints`. A tap on a pin opens its card. `banner` and `status` overlay the top of
- * the map, except while a card is open or after a pan, which shows "Search here".
+ * An interactive map fitted to `fitPoints`. A tap on a pin opens its card. `filters`, `banner` and `status` overlay the
+ * map while no card is open. After a pan, "Search here" replaces `banner` and `status`.
  */
-export default function PinMap({ fitPoints, places, banner, status, renderCard, onSearchHere, onRecentre, ...props }) {
+export default function PinMap({
+  fitPoints,
+  places,
+  filters,
+  banner,
+  status,
+  renderCard,
+  onSearchHere,
+  onRecentre,
+  ...props
+}) {
   const { t } = useTranslation();
   const camera = useMapCamera(fitPoints);
   const [selectedId, setSelectedId] = useState();
   const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
   const showsSearchButton = Boolean(onSearchHere) && camera.isPanned;
   const selectedPlace = places.find(({ id }) => id === selectedId);
+  const showsStatus = !showsSearchButton && !selectedPlace;
   // Clears a selection that is no longer in `places`, so that a later search does not reopen its card.
   if (selectedId && !selectedPlace) setSelectedId(undefined);
 
@@ -36,35 +48,34 @@ export default function PinMap({ fitPoints, places, banner, status, renderCard, 
   }
 
   return (
-    <View style={styles.map}>
-      <StreetMap camera={camera} places={places} selectedId={selectedId} onSelect={selectPlace} {...props} />
-      <View style={[styles.controls, { bottom: selectedPlace ? sheetHeight : 0 }]}>
-        {showsSearchButton && (
-          <Button
-            icon="magnify"
-            label={t('map:searchHere')}
-            onPress={() => onSearchHere(camera.view.centre)}
-            style={shadows.raised}
-          />
+    <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
+      <View style={styles.map}>
+        <StreetMap camera={camera} places={places} selectedId={selectedId} onSelect={selectPlace} {...props} />
+        <View style={[styles.controls, { bottom: selectedPlace ? sheetHeight : 0 }]}>
+          {!selectedPlace && <View style={styles.filters}>{filters}</View>}
+          {showsSearchButton && (
+            <Button
+              icon="magnify"
+              label={t('map:searchHere')}
+              onPress={() => onSearchHere(camera.view.centre)}
+              style={shadows.raised}
+            />
+          )}
+          {showsStatus && banner && <View style={styles.banner}>{banner}</View>}
+          {showsStatus && <View style={styles.status}>{status}</View>}
+          <RoundButton icon="crosshairs-gps" label={t('map:recentre')} onPress={recentreMap} style={styles.recentre} />
+          <MapCredit />
+        </View>
+        {selectedPlace && (
+          <PinSheet
+            onClose={() => setSelectedId(undefined)}
+            onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
+          >
+            {renderCard(selectedPlace)}
+          </PinSheet>
         )}
-        {!showsSearchButton && !selectedPlace && (
-          <>
-            {banner && <View style={styles.banner}>{banner}</View>}
-            {status}
-          </>
-        )}
-        <RoundButton icon="crosshairs-gps" label={t('map:recentre')} onPress={recentreMap} style={styles.recentre} />
-        <MapCredit />
       </View>
-      {selectedPlace && (
-        <PinSheet
-          onClose={() => setSelectedId(undefined)}
-          onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
-        >
-          {renderCard(selectedPlace)}
-        </PinSheet>
-      )}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 
@@ -76,8 +87,18 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     alignItems: 'center',
-    gap: space.xs,
-    padding: space.sm,
+    gap: space.sm,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: space.sm,
+    pointerEvents: 'box-none',
+  },
+  filters: { alignSelf: 'stretch' },
+  status: {
+    position: 'absolute',
+    left: sizes.gutter,
+    right: 2 * sizes.target,
+    bottom: space.xl,
+    flexDirection: 'row',
     pointerEvents: 'box-none',
   },
   banner: { alignSelf: 'stretch', borderRadius: radius.control, ...shadows.card },

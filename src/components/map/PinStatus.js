@@ -29,7 +29,7 @@ export default function PinStatus({ query, count, emptyMessage, partialMessage }
 }
 
 const styles = StyleSheet.create({
-  error: { alignSelf: 'stretch', ...shadows.card },
+  error: { width: '100%', ...shadows.card },
   pill: {
     alignSelf: 'center',
     paddingHorizontal: space.md,
