@@ -5,18 +5,20 @@ import Icon from './Icon.js';
 import Row from './Row.js';
 import Text from './Text.js';
 
-export default function AxisLabel({ axis, value }) {
+export default function AxisLabel({ axis, value, textVariant = 'strong', style }) {
   const { t } = useTranslation();
 
   return (
-    <Row>
+    <Row style={style}>
       <Icon name={AXIS_ICONS[axis]} />
-      <Text fill variant="strong">
+      <Text fill variant={textVariant}>
         {t(`common:axes.${axis}.name`)}
       </Text>
-      <Text variant="strong" color={colors.navy}>
-        {value}
-      </Text>
+      {value !== undefined && (
+        <Text variant={textVariant} color={colors.navy}>
+          {value}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import { AXES } from '@kinbite/rules/match';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../theme.js';
 import AxisLabel from './AxisLabel.js';
 import Card from './Card.js';
 import QueryState from './QueryState.js';
@@ -8,7 +9,6 @@ import Row from './Row.js';
 import TasteMark from './TasteMark.js';
 import TasteTrack from './TasteTrack.js';
 import Text from './Text.js';
-import { colors } from '../theme.js';
 
 /** `query` is that of `useMatchExplanation`. */
 export default function WhyThisMatch({ query }) {
@@ -22,7 +22,7 @@ export default function WhyThisMatch({ query }) {
     diners: t('home:why.diners', { count: basis.diners }),
   };
 
-  function describe(axis) {
+  function describeAxis(axis) {
     const values = { yours: taste[axis], theirs: tasteAvg?.[axis].toFixed(1) };
     return tasteAvg ? t('home:why.axis', values) : t('home:why.unratedAxis', values);
   }
@@ -30,30 +30,36 @@ export default function WhyThisMatch({ query }) {
   return (
     <Card testID="why-this-match">
       <Row wrap gap={6}>
-        <Text fill variant="title" role="heading" aria-level={2}>
+        <Text variant="title" role="heading" aria-level={2} style={styles.title}>
           {t('home:why.title')}
         </Text>
-        <TasteMark isYours small />
-        <Text variant="caption">{t('home:why.you')}</Text>
-        {tasteAvg && <TasteMark />}
-        {tasteAvg && <Text variant="caption">{t('home:why.place')}</Text>}
+        <Row aria-hidden gap={6}>
+          <TasteMark isYours small />
+          <Text variant="caption">{t('home:why.you')}</Text>
+          {tasteAvg && <TasteMark />}
+          {tasteAvg && <Text variant="caption">{t('home:why.place')}</Text>}
+        </Row>
       </Row>
       {AXES.map((axis) => (
-        <View key={axis}>
-          <AxisLabel axis={axis} />
-          <TasteTrack label={describe(axis)} yours={taste[axis]} theirs={tasteAvg?.[axis]} />
-        </View>
+        <Row key={axis}>
+          <AxisLabel axis={axis} textVariant="label" style={styles.axisLabel} />
+          <View style={styles.track}>
+            <TasteTrack label={describeAxis(axis)} yours={taste[axis]} theirs={tasteAvg?.[axis]} />
+          </View>
+        </Row>
       ))}
-      <Part
-        name={t('home:why.taste')}
-        detail={tasteAvg ? t('home:why.basis', counts) : t('home:why.noBasis')}
-        points={points.taste}
-      />
-      <Part
-        name={t(`categories:${category}`)}
-        detail={activityBoost ? t('home:why.boostedWeight', weights) : t('home:why.weight', weights)}
-        points={points.category}
-      />
+      <View style={styles.parts}>
+        <Part
+          name={t('home:why.taste')}
+          detail={tasteAvg ? t('home:why.basis', counts) : t('home:why.noBasis')}
+          points={points.taste}
+        />
+        <Part
+          name={t(`categories:${category}`)}
+          detail={activityBoost ? t('home:why.boostedWeight', weights) : t('home:why.weight', weights)}
+          points={points.category}
+        />
+      </View>
     </Card>
   );
 }
@@ -71,3 +77,10 @@ function Part({ name, detail, points }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1 },
+  axisLabel: { flex: 2, minWidth: 140 },
+  track: { flex: 3 },
+  parts: { gap: space.xs, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
+});

@@ -1,6 +1,7 @@
 import { REVIEW_KINDS } from '@kinbite/rules/reviews';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Badge from '../components/Badge.js';
 import Button from '../components/Button.js';
 import MatchBadges from '../components/MatchBadges.js';
@@ -23,13 +24,16 @@ import { useOpenedPlace } from '../hooks/useOpenedPlace.js';
 import { useReviewCardProps } from '../hooks/useReviewCardProps.js';
 import { useComparison, useCountReviews, useReviews } from '../hooks/useReviews.js';
 import { useToggleSave } from '../hooks/useToggleSave.js';
+import { space } from '../theme.js';
 import { joinFacts } from '../utils/format.js';
+import { useLayout } from '../utils/useLayout.js';
 
 // A tab starts short, or what lies under an endless list could never be reached.
 const FIRST_REVIEWS = 4;
 
 export default function RestaurantScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const { id, tab } = route.params;
   const kind = REVIEW_KINDS.includes(tab) ? tab : 'quick';
   const [sort, setSort] = useState('similar');
@@ -75,7 +79,12 @@ export default function RestaurantScreen({ navigation, route }) {
         {...(isFolded && { items: reviews.items.slice(0, FIRST_REVIEWS), onEndReached: null })}
         header={
           <>
-            <WhyThisMatch query={explanation} />
+            <View style={[styles.overview, isWide && styles.twoColumns]}>
+              <MiniMap place={place} style={isWide && styles.column} />
+              <View style={isWide && styles.column}>
+                <WhyThisMatch query={explanation} />
+              </View>
+            </View>
             <Segmented
               label={t('reviews:tabs')}
               options={tabs}
@@ -102,7 +111,6 @@ export default function RestaurantScreen({ navigation, route }) {
               title={t('reviews:compare.title')}
               onOpen={() => navigation.navigate('ComparePosts', { id })}
             />
-            <MiniMap place={place} />
             <PlaceFacts place={place} />
           </>
         }
@@ -110,3 +118,9 @@ export default function RestaurantScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  overview: { gap: space.md },
+  twoColumns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});
