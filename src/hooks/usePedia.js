@@ -9,15 +9,18 @@ import { computeTotals, createVisitSearch, insertDayRows } from '../utils/visits
 import { useServices } from './useServices.js';
 import { useVisits } from './useVisits.js';
 
-/** Returns the Pedia's `totals`, and a `list` for PagedList of the visits that match `searchText`, by day. */
-export function usePedia(searchText) {
+/** Returns the Pedia's `totals`, and a `list` for PagedList of the visits that match `searchText`. */
+export function usePedia(searchText, { groupByDay }) {
   const { t } = useTranslation();
   const { query, visits } = useVisits();
   const online = useOnline();
   const [isRefreshing, setRefreshing] = useState(false);
   const deferredText = useDeferredValue(searchText);
   const searchVisits = useMemo(() => createVisitSearch(visits, t), [visits, t]);
-  const items = useMemo(() => insertDayRows(searchVisits(deferredText)), [searchVisits, deferredText]);
+  const items = useMemo(() => {
+    const matches = searchVisits(deferredText);
+    return groupByDay ? insertDayRows(matches) : matches;
+  }, [searchVisits, deferredText, groupByDay]);
   const totals = useMemo(() => computeTotals(visits), [visits]);
 
   async function refresh() {

@@ -16,6 +16,7 @@ import RefusedDrafts from '../forms/pedia/RefusedDrafts.js';
 import { useCityDates } from '../hooks/useCityDates.js';
 import { useQueuedWrites } from '../hooks/useOutbox.js';
 import { useExportPedia, usePedia } from '../hooks/usePedia.js';
+import { useLayout } from '../utils/useLayout.js';
 
 function formatOfflineMessage(writes, t) {
   const count = writes.length;
@@ -37,7 +38,9 @@ export default function PediaScreen({ navigation }) {
   const [searchText, setSearchText] = useState(null);
   const [visitToEdit, setVisitToEdit] = useState(null);
   const [visitToDelete, setVisitToDelete] = useState(null);
-  const { list, totals } = usePedia(searchText);
+  // Most days have one visit, so day headings would leave a second column empty. Each card shows its day instead.
+  const { isWide } = useLayout();
+  const { list, totals } = usePedia(searchText, { groupByDay: !isWide });
   const writes = useQueuedWrites();
   const exportPedia = useExportPedia();
   const isSearching = searchText !== null;
@@ -77,7 +80,8 @@ export default function PediaScreen({ navigation }) {
 
   function renderRow({ item }) {
     if (item.rowType === 'day') return <DayHeading label={formatDay(item.id)} />;
-    return <VisitCard visit={item} onEdit={setVisitToEdit} onDelete={setVisitToDelete} />;
+    const dayText = isWide ? formatDay(item.visitedOn) : undefined;
+    return <VisitCard visit={item} dayText={dayText} onEdit={setVisitToEdit} onDelete={setVisitToDelete} />;
   }
 
   return (

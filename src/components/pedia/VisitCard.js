@@ -14,7 +14,7 @@ import Text from '../Text.js';
 import Touchable from '../Touchable.js';
 
 /** `onEdit` and `onDelete` receive `visit`. */
-function VisitCard({ visit, onEdit, onDelete }) {
+function VisitCard({ visit, dayText, onEdit, onDelete }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { restaurant, review, isQueued } = visit;
@@ -28,7 +28,7 @@ function VisitCard({ visit, onEdit, onDelete }) {
           <Text variant="title" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="detail">{joinFacts(t(`categories:${restaurant.category}`), restaurant.area)}</Text>
+          <Text variant="detail">{joinFacts(dayText, t(`categories:${restaurant.category}`), restaurant.area)}</Text>
         </Touchable>
         <IconButton
           icon="pencil-outline"
