@@ -10,6 +10,9 @@ import Row from './Row.js';
 import SaveButton from './SaveButton.js';
 import Text from './Text.js';
 
+// A longer reason is a sentence, and gets a line of its own instead of a badge.
+const MAX_REASON_BADGE_LENGTH = 24;
+
 function formatReviewSummary({ tasteAvg, reason, summary: { count, revisitPercent: percent } }, t) {
   if (count === 0) return t('common:place.unrated');
   // Quick reviews set revisitPercent but not tasteAvg. The card states that once, here or in the reason chip.
@@ -22,6 +25,7 @@ function PlaceCard({ place, distance, note, onPress, onToggleSave, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reviewSummary = formatReviewSummary(place, t);
+  const isReasonLong = place.reason?.length > MAX_REASON_BADGE_LENGTH;
 
   return (
     <Card
@@ -31,20 +35,25 @@ function PlaceCard({ place, distance, note, onPress, onToggleSave, style }) {
       corner={onToggleSave && <SaveButton place={place} onToggle={onToggleSave} />}
       style={[styles.card, style]}
     >
-      <PlaceHeading place={place} distance={distance} style={onToggleSave && styles.besideBookmark} />
+      <PlaceHeading place={place} distance={distance} nameStyle={onToggleSave && styles.besideBookmark} />
       {Boolean(note) && (
         <Text variant="detail" color={colors.text}>
           {note}
         </Text>
       )}
       <Row wrap gap={6}>
-        <MatchBadges place={place} />
+        <MatchBadges place={place} hideReason={isReasonLong} />
         {reviewSummary !== place.reason && (
           <Text variant="caption" style={styles.reviewSummary}>
             {reviewSummary}
           </Text>
         )}
       </Row>
+      {isReasonLong && (
+        <Text variant="badge" color={colors.deepTeal}>
+          {place.reason}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -18,9 +18,7 @@ export default function HomeScreen({ navigation, route: { params: filters = {} }
   const cityName = useCity().data?.name;
   const [isLocationFormOpen, setLocationFormOpen] = useState(false);
   const profile = me.data?.profile;
-  const locationLabel = filters.nearMe
-    ? t('home:where.nearMe')
-    : (filters.area ?? cityName ?? t('home:where.wholeCity'));
+  const locationLabel = filters.nearMe ? t('home:where.nearMe') : (filters.area ?? t('home:where.wholeCity'));
 
   return (
     <Screen

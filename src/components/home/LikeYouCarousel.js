@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
   container: { marginHorizontal: -sizes.gutter, backgroundColor: colors.tint },
   title: { paddingLeft: sizes.gutter },
   cards: { gap: space.md, padding: sizes.gutter, paddingTop: 2 },
-  card: { width: 284 },
+  card: { width: 300 },
 });
