@@ -4,12 +4,12 @@ import { colors, radius, sizes, space } from '../theme.js';
 import Card from './Card.js';
 import Row from './Row.js';
 
-/** The outline of cards that are on their way. */
+/** Placeholder cards shown while loading. It is focusable so that a keyboard can scroll its parent. */
 export default function Skeleton({ cards = 4 }) {
   const { t } = useTranslation();
 
   return (
-    <View accessible role="progressbar" aria-label={t('common:loading')} style={styles.cards}>
+    <View accessible tabIndex={0} role="progressbar" aria-label={t('common:loading')} style={styles.cards}>
       {Array.from({ length: cards }, (_, index) => (
         <Card key={index} stripe={colors.line} style={{ opacity: 1 - index / (cards + 1) }}>
           <Row gap={space.md}>
