@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import browserConfig from '../browser/playwright.config.js';
+
+export default defineConfig({ ...browserConfig, globalSetup: '../browser/support/exportApp.js' });
