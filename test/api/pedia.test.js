@@ -182,3 +182,12 @@ test('the CSV follows Accept-Language', async () => {
 
   assert.equal(record['카테고리'], '한식');
 });
+
+test('the 21st CSV export in an hour is refused', async () => {
+  const diner = await kinbite.newDiner();
+  for (let exportCount = 0; exportCount < 20; exportCount++) await diner.get('/me/visits/export');
+
+  const { status } = await diner.try.get('/me/visits/export');
+
+  assert.equal(status, 429);
+});
