@@ -1,23 +1,9 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { keyOf } from '../services/cache.js';
 import { useParts } from '../utils/parts.js';
 import { showToast } from '../utils/toast.js';
 import { useServices } from './useServices.js';
 import { useWrite } from './useWrite.js';
-
-function useDeletionWrite(request, options) {
-  const queryClient = useQueryClient();
-
-  return useWrite(() => ({ url: '/me/deletion', ...request }), {
-    onSuccess: (me) => queryClient.setQueryData(keyOf('/me'), me),
-    ...options,
-  });
-}
-
-export const useRequestDeletion = () => useDeletionWrite({ data: {} }, { quiet: true });
-
-export const useCallDeletionOff = () => useDeletionWrite({ method: 'DELETE' });
 
 /** Unlike signing out here, this has not happened until the server says so. */
 export function useSignOutEverywhere() {

@@ -3,13 +3,15 @@ import { useEffect } from 'react';
 import { deleteUnsentData } from '../services/unsentData.js';
 import { useParts } from '../utils/parts.js';
 import { useAccountData } from './useAccountData.js';
-import { useMe } from './useMe.js';
+import { useMe, useMeWrite } from './useMe.js';
 
-export const useIsDeletionPending = () => Boolean(useMe().data?.deletionRequestedAt);
+export const useRequestDeletion = () => useMeWrite(() => ({ url: '/me/deletion', data: {} }), { quiet: true });
+
+export const useCancelDeletion = () => useMeWrite(() => ({ method: 'DELETE', url: '/me/deletion' }));
 
 /** Deletes the account's unsent data once `/me` reports a pending deletion, whichever device requested it. */
 export function useDeletionCleanup() {
-  const isDeletionPending = useIsDeletionPending();
+  const isDeletionPending = Boolean(useMe().data?.deletionRequestedAt);
   const { outbox, drafts } = useAccountData();
   const { photoFiles } = useParts();
 

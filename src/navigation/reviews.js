@@ -1,9 +1,9 @@
 import ComparePostsScreen from '../screens/ComparePostsScreen.js';
 import RestaurantScreen from '../screens/RestaurantScreen.js';
 import ReviewFormScreen from '../screens/ReviewFormScreen.js';
-import { withDeletionGuard } from '../screens/withDeletionGuard.js';
+import { withContributorGuard } from '../screens/withContributorGuard.js';
 
-const GuardedReviewForm = withDeletionGuard(ReviewFormScreen);
+const GuardedReviewForm = withContributorGuard(ReviewFormScreen);
 
 export default [
   { name: 'Restaurant', path: 'restaurants/:id', component: RestaurantScreen },

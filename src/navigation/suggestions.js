@@ -1,4 +1,4 @@
 import SuggestPlaceScreen from '../screens/SuggestPlaceScreen.js';
-import { withDeletionGuard } from '../screens/withDeletionGuard.js';
+import { withContributorGuard } from '../screens/withContributorGuard.js';
 
-export default [{ name: 'SuggestPlace', path: 'suggest', component: withDeletionGuard(SuggestPlaceScreen) }];
+export default [{ name: 'SuggestPlace', path: 'suggest', component: withContributorGuard(SuggestPlaceScreen) }];

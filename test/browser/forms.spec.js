@@ -49,3 +49,10 @@ test('an unsent chat message survives a restart', async ({ kinbite, openApp }) =
 
   await expect(field(page, 'Message')).toHaveValue('Half written');
 });
+
+test('a diner without a profile is asked for one before a form opens', async ({ kinbite, openApp }) => {
+  const page = await openApp('/suggest', { as: await kinbite.signIn() });
+
+  await expect(button(page, 'Finish my taste profile')).toBeVisible();
+  await expect(button(page, 'Send suggestion')).toBeHidden();
+});

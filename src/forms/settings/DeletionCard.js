@@ -4,23 +4,27 @@ import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ConfirmRow from '../../components/ConfirmRow.js';
 import Text from '../../components/Text.js';
-import { useCallDeletionOff, useRequestDeletion } from '../../hooks/useAccount.js';
 import { useCityDates } from '../../hooks/useCityDates.js';
+import { useCancelDeletion, useRequestDeletion } from '../../hooks/useDeletion.js';
 import { colors } from '../../theme.js';
 
 /** "Delete my data", which turns into the pending status once `requestedAt` is set. */
 export default function DeletionCard({ requestedAt }) {
   const { t } = useTranslation();
   const { dayOf, formatDay } = useCityDates();
-  const request = useRequestDeletion();
-  const callOff = useCallDeletionOff();
+  const requestDeletion = useRequestDeletion();
+  const cancelDeletion = useCancelDeletion();
 
   if (requestedAt) {
     return (
       <Card stripe={colors.coral} title={t('settings:deletion.pending')}>
         <Text>{t('settings:deletion.status')}</Text>
         <Text variant="strong">{t('settings:deletion.date', { day: formatDay(dayOf(purgeTime(requestedAt))) })}</Text>
-        <Button label={t('settings:deletion.callOff')} busy={callOff.isPending} onPress={() => callOff.mutate()} />
+        <Button
+          label={t('settings:deletion.callOff')}
+          busy={cancelDeletion.isPending}
+          onPress={() => cancelDeletion.mutate()}
+        />
       </Card>
     );
   }
@@ -33,7 +37,7 @@ export default function DeletionCard({ requestedAt }) {
         label={t('settings:deletion.action')}
         title={t('settings:deletion.title')}
         message={t('settings:deletion.message', { days: DAYS_UNTIL_PURGE })}
-        write={request}
+        write={requestDeletion}
       />
     </Card>
   );
