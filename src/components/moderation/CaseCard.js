@@ -12,6 +12,7 @@ import CaseContent from './CaseContent.js';
 export default function CaseCard({ item, when, busy, onDismiss, onHide, onBan }) {
   const { t } = useTranslation();
   const { targetType, author, content, reports, reportCount } = item;
+  const hideLabel = targetType === 'user' ? t('moderation:hideNickname') : t('moderation:hide');
 
   return (
     <Card
@@ -35,7 +36,7 @@ export default function CaseCard({ item, when, busy, onDismiss, onHide, onBan })
       ))}
       <Row wrap>
         <Button fill variant="outline" label={t('moderation:dismiss')} disabled={busy} onPress={onDismiss} />
-        {content && !content.hidden && <Button fill label={t('moderation:hide')} disabled={busy} onPress={onHide} />}
+        {content && !content.hidden && <Button fill label={hideLabel} disabled={busy} onPress={onHide} />}
         {!author.banned && (
           <Button fill variant="danger" label={t('moderation:ban.action')} disabled={busy} onPress={onBan} />
         )}
