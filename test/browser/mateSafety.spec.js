@@ -105,6 +105,15 @@ test('a guest who leaves the chat frees the seat', async ({ kinbite, openApp }) 
   await expect(getTableCards(page)).toContainText('1 seat left');
 });
 
+test('the chat tells a host that the last guest has left', async ({ kinbite, openApp }) => {
+  const { table, host, guest, application } = await tableForTwo(kinbite);
+  await guest.patch(`/mate-applications/${application.id}`, { status: 'withdrawn' });
+
+  const page = await openApp(`/tables/${table.id}/chat`, { as: host });
+
+  await expect(page.getByText('You have no guests right now.')).toBeVisible();
+});
+
 test('a host who leaves the chat cancels the table', async ({ kinbite, openApp }) => {
   const { host } = await tableForTwo(kinbite);
   const page = await openApp('/mates?view=mine', { as: host });

@@ -32,8 +32,9 @@ export default function ChatRoom({ table }) {
   const userId = useUserId();
   const { history, messages, outgoing, isConnected, isReconnecting, sendMessage, resendMessage } = useChat(table);
   const [reportTargets, setReportTargets] = useState(null);
+  const otherMembers = getOtherMembers(table, userId);
 
-  const reportMembers = () => setReportTargets({ diners: getOtherMembers(table, userId) });
+  const reportMembers = () => setReportTargets({ diners: otherMembers });
   const reportMessage = ({ id, senderId, senderNickname }) =>
     setReportTargets({ messageId: id, diners: [{ id: senderId, nickname: senderNickname }] });
 
@@ -70,6 +71,9 @@ export default function ChatRoom({ table }) {
     >
       {isReconnecting && (
         <Banner tone="warning" icon="cloud-off-outline" message={t('mates:chat.reconnecting')} style={styles.inset} />
+      )}
+      {otherMembers.length === 0 && !table.chat.readOnly && (
+        <Banner message={t('mates:chat.noGuests')} style={styles.inset} />
       )}
       {history.data ? (
         <MessageList
