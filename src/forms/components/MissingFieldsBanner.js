@@ -14,7 +14,7 @@ export default function MissingFieldsBanner({ form, labels }) {
   const fields = joinFacts(...Object.keys(labels).map((name) => errors[name] && labels[name]));
 
   if (!fields) return null;
-  return <Banner tone="warning" message={t('suggestions:form.incomplete', { fields })} style={styles.banner} />;
+  return <Banner tone="warning" message={t('common:invalid.incomplete', { fields })} style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({
