@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
-import { deleteUnsentData } from '../services/unsentData.js';
+import { deleteUnsentData } from '../services/accountData.js';
 import { useParts } from '../utils/parts.js';
 import { useAccountData } from './useAccountData.js';
 import { useMe, useMeWrite } from './useMe.js';

@@ -51,3 +51,10 @@ export async function deleteUnusedPhotos({ storage, photoFiles }) {
   const storedValues = await Promise.all(keys.map((key) => storage.getItem(key)));
   photoFiles.deleteWhere((fileName) => !storedValues.some((json) => json.includes(fileName)));
 }
+
+/** Deletes one account's queued writes and drafts, and their photo files. */
+export async function deleteUnsentData({ outbox, drafts, storage, photoFiles }) {
+  await outbox.clear();
+  await drafts.clear();
+  await deleteUnusedPhotos({ storage, photoFiles });
+}

@@ -6,8 +6,7 @@ import { lockDiner } from '@kinbite/server/http/write.js';
 import { onlineManager } from '@tanstack/react-query';
 import { AxiosError } from 'axios';
 import sql from 'sql-template-tag';
-import { deleteUnusedPhotos } from '../../src/services/accountData.js';
-import { deleteUnsentData } from '../../src/services/unsentData.js';
+import { deleteUnsentData, deleteUnusedPhotos } from '../../src/services/accountData.js';
 import {
   buildCreateReview,
   buildCreateVisit,
