@@ -11,6 +11,8 @@ import PinSheet from './PinSheet.js';
 import StreetMap from './StreetMap.js';
 
 const ESTIMATED_SHEET_HEIGHT = 150;
+// Room between a selected pin and the sheet for the label under the pin and the map credit.
+const PIN_CLEARANCE = 84;
 
 /**
  * An interactive map fitted to `fitPoints`. A tap on a pin opens its card. `filters`, `banner` and `status` overlay the
@@ -39,7 +41,7 @@ export default function PinMap({
 
   function selectPlace(place) {
     setSelectedId(place?.id);
-    if (place) camera.revealPoint(place, sheetHeight + sizes.target);
+    if (place) camera.revealPoint(place, sheetHeight + PIN_CLEARANCE);
   }
 
   function recentreMap() {
