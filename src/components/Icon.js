@@ -1,7 +1,11 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
+import IconSet from '../assets/icons/index.js';
 import { colors } from '../theme.js';
 
 /** Always decorative: the control or the text beside it carries the name. */
-export default function Icon({ name, size = 20, color = colors.navy }) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />;
+function Icon({ name, size = 20, color = colors.navy }) {
+  return <IconSet aria-hidden name={name} size={size} color={color} />;
 }
+
+// A recycled list row keeps most of its icons.
+export default memo(Icon);
