@@ -6,7 +6,6 @@ const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const resolveSupportFile = (fileName) => join(__dirname, 'support', fileName);
 
 function createProject({ watchPlugins, ...preset }) {
-  const platform = preset.haste.defaultPlatform;
   const [reactNativeSetup, expoSetup] = preset.setupFiles;
   const [transformer, babelOptions] = preset.transform[SCRIPT_PATTERN];
 
@@ -14,7 +13,7 @@ function createProject({ watchPlugins, ...preset }) {
     ...preset,
     rootDir: join(__dirname, '../..'),
     roots: ['<rootDir>/test/phone'],
-    testMatch: ['**/*.phone.js', `**/*.${platform}.js`],
+    testMatch: ['**/*.phone.js'],
     testEnvironment: resolveSupportFile('environment.cjs'),
     // As on a phone, Expo's polyfills are installed over React Native's.
     setupFiles: [reactNativeSetup, resolveSupportFile('network.js'), expoSetup, resolveSupportFile('nativeModules.js')],
