@@ -6,7 +6,7 @@ const CODE_UNITS_PER_CHARACTER = 16;
 // Zero-width spaces and Hangul fillers survive trim(), so text of only those would look blank.
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
-export const normalizeText = (text) => (VISIBLE_CHARACTER.test(text) ? text.trim().normalize('NFC') : '');
+const normalizeText = (text) => (VISIBLE_CHARACTER.test(text) ? text.trim().normalize('NFC') : '');
 
 /** Counts what a reader sees as one character: 한, é and a family emoji are 1 each. */
 export const countCharacters = (text) => countGraphemes(normalizeText(text));

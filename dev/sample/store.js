@@ -8,7 +8,7 @@ const ROWS_AT_ONCE = 500;
 const snakeCase = (key) => key.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 /** Inserts objects whose keys are the table's columns in camelCase. */
-export async function insertRows(tx, table, rows) {
+async function insertRows(tx, table, rows) {
   const keys = [...new Set(rows.flatMap(Object.keys))];
   for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
     const values = rows.slice(start, start + ROWS_AT_ONCE).map((row) => keys.map((key) => row[key]));

@@ -2,7 +2,6 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import Provider, { interactionPolicy } from 'oidc-provider';
 import { IDENTITY_PROVIDER_PAGE } from './identityProviderPage.js';
 import { TEST_LOGINS } from './testLogins.js';
 
@@ -11,7 +10,7 @@ const CLIENT_ID = 'kinbite';
 const LIFETIME_SECONDS = 600;
 
 /** Shows the page every time, so that one browser can try each login. */
-function alwaysAsk() {
+function createAlwaysPromptPolicy(interactionPolicy) {
   const policy = interactionPolicy.base();
   policy.get('login').checks.add(new interactionPolicy.Check('choose', 'Choose a login', ({ oidc }) => !oidc.result));
   return policy;
@@ -25,7 +24,9 @@ async function outcomeOf(provider, form) {
   return { login: { accountId: login.email }, consent: { grantId: await grant.save() } };
 }
 
-function createProvider({ issuer, clientSecret, signingKey, apiUrl }) {
+async function createProvider({ issuer, clientSecret, signingKey, apiUrl }) {
+  // On Node 20 the import prints a warning, which must not precede a one-line setup error.
+  const { Provider, interactionPolicy } = await import('oidc-provider');
   const provider = new Provider(issuer, {
     clients: [
       {
@@ -42,7 +43,7 @@ function createProvider({ issuer, clientSecret, signingKey, apiUrl }) {
     conformIdTokenClaims: false,
     findAccount: (context, sub) => ({ accountId: sub, claims: () => ({ sub, email: sub, email_verified: true }) }),
     features: { devInteractions: { enabled: false } },
-    interactions: { policy: alwaysAsk() },
+    interactions: { policy: createAlwaysPromptPolicy(interactionPolicy) },
     ttl: Object.fromEntries(
       ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'].map((kind) => [kind, LIFETIME_SECONDS]),
     ),
@@ -66,7 +67,8 @@ export async function startIdentityProvider({ apiUrl, host = 'localhost', port =
   const issuer = `http://${new URL(apiUrl).hostname}:${server.address().port}`;
   const entry = { id: ID, name: 'Test logins', issuer, clientId: CLIENT_ID, clientSecret: randomUUID() };
   const signingKey = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey;
-  server.on('request', createProvider({ ...entry, signingKey, apiUrl }).callback());
+  const provider = await createProvider({ ...entry, signingKey, apiUrl });
+  server.on('request', provider.callback());
 
   return { entry, setting: JSON.stringify([entry]), signingKey, close: () => once(server.close(), 'close') };
 }
