@@ -29,12 +29,7 @@ export function openAccountData({ storage, userId, ...outboxOptions }) {
     },
   });
 
-  // The server writes some text, such as a match's reason, in the language of the request.
-  const refetchQueries = () => queryClient.invalidateQueries();
-  i18next.on('languageChanged', refetchQueries);
-
   function close() {
-    i18next.off('languageChanged', refetchQueries);
     outbox.close();
     cache.close();
   }
