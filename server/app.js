@@ -16,6 +16,8 @@ import { limitRates } from './http/rateLimits.js';
 import { acceptSockets } from './http/sockets.js';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
+// One plugin imports every feature, which can exceed the default of 10 s on a busy machine.
+const PLUGIN_TIMEOUT_MS = 60_000;
 
 const systemClock = { now: () => new Date() };
 const silentNotifier = { notify() {} };
@@ -25,6 +27,7 @@ export function buildServer({ settings, city, db, mailer, clock = systemClock, n
     logger: privateLogger(settings.LOG_LEVEL),
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     bodyLimit: BODY_LIMIT_BYTES,
+    pluginTimeout: PLUGIN_TIMEOUT_MS,
     frameworkErrors: sendError,
   });
 
