@@ -10,18 +10,20 @@ const joined = (parts) => parts.filter(Boolean).join(' ') || null;
 const getKoreanArea = ({ gu, dong, address }) =>
   joined([firstMatch(GU, address) ?? gu[0], dong[0] ?? firstMatch(DONG, address)]);
 
-function streetAddress(fields, nearby, numberFirst) {
+function formatStreetAddress(fields, nearby, numberFirst) {
   const street = fields.street[0] ?? nearby.street;
   if (!street) return null;
   const ownNumber = fields.street[0] && fields.houseNumber[0];
-  const number = ownNumber ?? (street === nearby.street ? nearby.houseNumber : null);
+  const numberList = ownNumber ?? (street === nearby.street ? nearby.houseNumber : null);
+  // OpenStreetMap lists every entrance of a building, as in "3104,3106,3110". The first identifies the building.
+  const number = numberList && String(numberList).split(/[,;]/)[0].trim();
   return joined(numberFirst ? [number, street] : [street, number]);
 }
 
 /** Returns a place's address and area from `fields`, falling back on the `nearby` features of the same file. */
 export function getAddressAndArea(fields, { nearby = {}, numberFirst }) {
   return {
-    address: fields.address[0] ?? streetAddress(fields, nearby, numberFirst),
+    address: fields.address[0] ?? formatStreetAddress(fields, nearby, numberFirst),
     area: fields.area[0] ?? getKoreanArea(fields) ?? nearby.area ?? null,
   };
 }

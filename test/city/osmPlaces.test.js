@@ -67,6 +67,12 @@ test('a missing address comes only from an address point within 30 m', async () 
   assert.deepEqual(addresses, ['Long Lane 7', null]);
 });
 
+test('a list of house numbers is shortened to its first', async () => {
+  const tags = { ...BAR, 'addr:street': 'Long Lane', 'addr:housenumber': '7,9,9 BIS' };
+  const { places } = await readJsonPlaces({ elements: [createNode(1, 37.5, tags)] });
+  assert.equal(places[0].address, 'Long Lane 7');
+});
+
 test('area=yes is not an area, and a menu URL is not a dish', async () => {
   const tags = { ...BAR, area: 'yes', menu: 'https://rex.example/menu' };
   const { places } = await readJsonPlaces({ elements: [createNode(1, 37.5, tags)] });
