@@ -2,12 +2,14 @@ import sql from 'sql-template-tag';
 
 /** What `toPlaceCard` needs of `restaurants r`. */
 export const cardColumns = (viewer) => sql`
-  r.id, r.name, r.category, r.address, r.area, r.lat, r.lng, NOT r.listed AS closed, r.better_with_company,
-  r.menu_keywords, r.sweet_salty, r.spicy_salty, r.moist, r.review_count, r.score_sum, r.revisit_count,
+  r.id, r.name, r.category, r.address, r.area, r.lat, r.lng, NOT r.listed AS closed,
+  r.better_with_company AS "betterWithCompany", r.menu_keywords AS "menuKeywords",
+  r.sweet_salty AS "sweetSalty", r.spicy_salty AS "spicySalty", r.moist,
+  r.review_count AS "reviewCount", r.score_sum AS "scoreSum", r.revisit_count AS "revisitCount",
   (SELECT photo_urls[1] FROM reviews
    WHERE r.detailed_count > 0 AND restaurant_id = r.id AND visible AND photo_urls <> '{}'
      AND user_id <> ALL (ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = ${viewer.id}))
-   ORDER BY like_count DESC, created_at DESC LIMIT 1) AS photo_url,
+   ORDER BY like_count DESC, created_at DESC LIMIT 1) AS "photoUrl",
   EXISTS (SELECT FROM saved_places WHERE user_id = ${viewer.id} AND restaurant_id = r.id) AS saved`;
 
 /** The viewer's match % for `restaurants r`. */
@@ -17,11 +19,13 @@ export const matchColumn = ({ profile, weights }) => sql`
       + abs(r.moist - ${profile.moist}),
     (${weights}::jsonb -> r.category)::int)`;
 
+/** Returns the rows as one JSON value, because JSON.parse is faster than the driver's per-column parsing. */
 export const findCardRows = (db, viewer, ids) =>
-  db.rows(sql`
-    SELECT ${cardColumns(viewer)}
-    FROM unnest(${ids}::uuid[]) WITH ORDINALITY AS wanted (id, position) JOIN restaurants r USING (id)
-    ORDER BY position`);
+  db.value(sql`
+    SELECT coalesce(json_agg(card), '[]') FROM (
+      SELECT ${cardColumns(viewer)}
+      FROM unnest(${ids}::uuid[]) WITH ORDINALITY AS requested (id, position) JOIN restaurants r USING (id)
+      ORDER BY position) card`);
 
 export const findDetailRow = (db, viewer, id) =>
   db.row(sql`
