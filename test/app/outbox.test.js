@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { lockDiner } from '@kinbite/server/http/write.js';
 import { onlineManager } from '@tanstack/react-query';
 import { AxiosError } from 'axios';
@@ -18,6 +17,7 @@ import { launchAppServices, sendOverHttp } from '../support/appServices.js';
 import { MIDDLE_TASTE } from '../support/diners.js';
 import { startKinbite } from '../support/kinbite.js';
 import { memoryStorage } from '../support/memoryStorage.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const kinbite = await startKinbite();
 after(kinbite.stop);
@@ -72,10 +72,6 @@ const listReviews = async (diner) => (await diner.all('/me/visits')).map((visit)
 const listLines = async (diner) => (await listReviews(diner)).map((review) => review.line);
 const countQueued = (app) => app.outbox.store.getState().writes.length;
 const listDrafts = (app) => Object.values(app.drafts.store.getState());
-
-async function waitUntil(predicate) {
-  while (!(await predicate())) await sleep(20);
-}
 
 async function assertSentOnce(app, diner) {
   assert.deepEqual(await listLines(diner), ['Queued']);
